@@ -1,0 +1,5 @@
+package api
+
+import "github.com/labstack/echo/v5"
+
+func (h *Handler) registerUploadRoutes(_ *echo.Echo, _ echo.MiddlewareFunc) {}

@@ -1,0 +1,64 @@
+// Package auth hashes passwords, issues tokens and verifies provider identities.
+package auth
+
+import (
+	"crypto/sha256"
+	"encoding/hex"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+)
+
+// The token lifetimes. A refresh token's lifetime starts again at each use.
+const (
+	AccessTokenLifetime  = 15 * time.Minute
+	RefreshTokenLifetime = 90 * 24 * time.Hour
+)
+
+// Principal identifies the caller of an authenticated request.
+type Principal struct {
+	AgentID   uuid.UUID `json:"agentId"`
+	SessionID uuid.UUID `json:"sessionId"`
+}
+
+type accessClaims struct {
+	jwt.RegisteredClaims
+	Principal
+}
+
+// TokenIssuer signs and parses access tokens.
+type TokenIssuer struct {
+	secret []byte
+	parser *jwt.Parser
+	now    func() time.Time
+}
+
+// NewTokenIssuer returns an issuer of HS256 tokens.
+func NewTokenIssuer(secret string, now func() time.Time) *TokenIssuer {
+	parser := jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(now))
+	return &TokenIssuer{secret: []byte(secret), parser: parser, now: now}
+}
+
+// IssueAccessToken returns a token that expires after AccessTokenLifetime.
+func (i *TokenIssuer) IssueAccessToken(principal Principal) (string, error) {
+	claims := accessClaims{Principal: principal}
+	claims.ExpiresAt = jwt.NewNumericDate(i.now().Add(AccessTokenLifetime))
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(i.secret)
+}
+
+// ParseAccessToken checks the signature and the expiry. The caller checks that the session exists.
+func (i *TokenIssuer) ParseAccessToken(token string) (Principal, error) {
+	var claims accessClaims
+	if _, err := i.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return i.secret, nil }); err != nil {
+		return Principal{}, fmt.Errorf("parse access token: %w", err)
+	}
+	return claims.Principal, nil
+}
+
+// HashToken returns the form in which a random token is stored.
+func HashToken(token string) string {
+	digest := sha256.Sum256([]byte(token))
+	return hex.EncodeToString(digest[:])
+}

@@ -1,0 +1,129 @@
+// Package events signals an agent's open streams, on every instance, that the agent's records changed.
+package events
+
+import (
+	"context"
+	"log/slog"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	publicationBufferSize = 4096
+	publishTimeout        = 2 * time.Second
+)
+
+// Broker carries change signals over one Redis channel. A signal may be lost; the stream's heartbeat
+// then delivers the change.
+type Broker struct {
+	client       *redis.Client
+	channel      string
+	logger       *slog.Logger
+	publications chan uuid.UUID
+
+	mutex       sync.Mutex
+	subscribers map[uuid.UUID]map[chan struct{}]struct{}
+}
+
+// NewBroker returns a broker that reaches other instances while Run is running.
+func NewBroker(client *redis.Client, namespace string, logger *slog.Logger) *Broker {
+	return &Broker{
+		client:       client,
+		channel:      namespace + ":changes",
+		logger:       logger,
+		publications: make(chan uuid.UUID, publicationBufferSize),
+		subscribers:  map[uuid.UUID]map[chan struct{}]struct{}{},
+	}
+}
+
+// Publish signals the agent's streams. It never blocks, so a Redis outage delays no request.
+func (b *Broker) Publish(agentID uuid.UUID) {
+	b.signalSubscribers(agentID)
+	select {
+	case b.publications <- agentID:
+	default:
+	}
+}
+
+// Subscribe returns a channel that holds at most one pending signal, and a function that ends the subscription.
+func (b *Broker) Subscribe(agentID uuid.UUID) (signals <-chan struct{}, unsubscribe func()) {
+	subscriber := make(chan struct{}, 1)
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	if b.subscribers[agentID] == nil {
+		b.subscribers[agentID] = map[chan struct{}]struct{}{}
+	}
+	b.subscribers[agentID][subscriber] = struct{}{}
+
+	return subscriber, func() {
+		b.mutex.Lock()
+		defer b.mutex.Unlock()
+		delete(b.subscribers[agentID], subscriber)
+		if len(b.subscribers[agentID]) == 0 {
+			delete(b.subscribers, agentID)
+		}
+	}
+}
+
+// Run exchanges signals with Redis until ctx ends. The client reconnects by itself.
+func (b *Broker) Run(ctx context.Context) error {
+	var publisher sync.WaitGroup
+	publisher.Go(func() { b.sendPublications(ctx) })
+	defer publisher.Wait()
+
+	subscription := b.client.Subscribe(ctx, b.channel)
+	messages := subscription.Channel()
+	for {
+		select {
+		case <-ctx.Done():
+			return subscription.Close()
+		case message := <-messages:
+			if agentID, err := uuid.Parse(message.Payload); err == nil {
+				b.signalSubscribers(agentID)
+			}
+		}
+	}
+}
+
+func (b *Broker) sendPublications(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case agentID := <-b.publications:
+			agentIDs := map[uuid.UUID]struct{}{agentID: {}}
+			for range len(b.publications) {
+				agentIDs[<-b.publications] = struct{}{}
+			}
+			if err := b.publishBatch(ctx, agentIDs); err != nil && ctx.Err() == nil {
+				b.logger.Warn("publish changes failed", "agentCount", len(agentIDs), "error", err)
+			}
+		}
+	}
+}
+
+func (b *Broker) publishBatch(ctx context.Context, agentIDs map[uuid.UUID]struct{}) error {
+	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
+	defer cancel()
+	_, err := b.client.Pipelined(ctx, func(pipeline redis.Pipeliner) error {
+		for agentID := range agentIDs {
+			pipeline.Publish(ctx, b.channel, agentID.String())
+		}
+		return nil
+	})
+	return err
+}
+
+func (b *Broker) signalSubscribers(agentID uuid.UUID) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	for subscriber := range b.subscribers[agentID] {
+		select {
+		case subscriber <- struct{}{}:
+		default:
+		}
+	}
+}

@@ -1,0 +1,109 @@
+package service
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"doorbook/server/internal/model"
+	"doorbook/server/internal/payload"
+	"doorbook/server/internal/store"
+)
+
+// PutOpenHouse creates or replaces an open house.
+func (s *Service) PutOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, input payload.OpenHouseInput) (model.OpenHouse, error) {
+	openHouse, err := writeRecord[model.OpenHouse](ctx, s, agentID, openHouseID, func(tx *store.Transaction) error {
+		openHouse, err := getRecordOrDefault(ctx, tx, openHouseID, model.OpenHouse{
+			Record:            model.Record{ID: openHouseID},
+			PublicToken:       model.GenerateShortToken(),
+			ReportQuestionIDs: []uuid.UUID{},
+		})
+		if err != nil {
+			return err
+		}
+		if _, err := store.GetRecord[model.Listing](ctx, tx.Store, agentID, input.ListingID); err != nil {
+			return translateParentError(err)
+		}
+		if openHouse.QuestionSetID, err = resolveReference[model.QuestionSet](ctx, tx, input.QuestionSetID); err != nil {
+			return err
+		}
+		if openHouse.TemplateID, err = resolveReference[model.EmailTemplate](ctx, tx, input.TemplateID); err != nil {
+			return err
+		}
+		openHouse.ListingID, openHouse.Notice, openHouse.PhoneCountry = input.ListingID, input.Notice, input.PhoneCountry
+		openHouse.StartsAt, openHouse.EndsAt, openHouse.TimeZone = input.StartsAt, input.EndsAt, input.TimeZone
+		openHouse.SendDelayHours, openHouse.SkipsRepresentedVisitors = input.SendDelayHours, input.SkipsRepresentedVisitors
+		return s.saveOpenHouse(ctx, tx, &openHouse)
+	})
+	return openHouse.WithStatus(s.Now()), err
+}
+
+// StartOpenHouse records the first kiosk start.
+func (s *Service) StartOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, occurredAt time.Time) (model.OpenHouse, error) {
+	return s.updateOpenHouse(ctx, agentID, openHouseID, func(_ *store.Transaction, openHouse *model.OpenHouse) error {
+		if openHouse.StartedAt != nil {
+			return errUnchanged
+		}
+		openHouse.StartedAt = new(s.clampTime(occurredAt))
+		return nil
+	})
+}
+
+// EndOpenHouse records the first manual end.
+func (s *Service) EndOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, occurredAt time.Time) (model.OpenHouse, error) {
+	return s.updateOpenHouse(ctx, agentID, openHouseID, func(_ *store.Transaction, openHouse *model.OpenHouse) error {
+		if openHouse.ManuallyEndedAt != nil {
+			return errUnchanged
+		}
+		openHouse.ManuallyEndedAt = new(s.clampTime(occurredAt))
+		return nil
+	})
+}
+
+// updateOpenHouse stores the changes that update makes to an existing open house.
+func (s *Service) updateOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, update func(*store.Transaction, *model.OpenHouse) error) (model.OpenHouse, error) {
+	openHouse, err := writeRecord[model.OpenHouse](ctx, s, agentID, openHouseID, func(tx *store.Transaction) error {
+		openHouse, err := store.GetRecord[model.OpenHouse](ctx, tx.Store, agentID, openHouseID)
+		if err != nil {
+			return err
+		}
+		if err := update(tx, &openHouse); err != nil {
+			return err
+		}
+		return s.saveOpenHouse(ctx, tx, &openHouse)
+	})
+	return openHouse.WithStatus(s.Now()), err
+}
+
+// saveOpenHouse records or clears the end that the timestamps imply, and brings the follow-ups in line.
+func (s *Service) saveOpenHouse(ctx context.Context, tx *store.Transaction, openHouse *model.OpenHouse) error {
+	wasEnded := openHouse.EndedAt != nil
+	if openHouse.StatusAt(s.Now()) == model.OpenHouseEnded {
+		openHouse.EndedAt = new(openHouse.EndTime())
+		if !wasEnded {
+			openHouse.IsFollowUpEnabled = tx.Agent.IsPremium(s.Now())
+		}
+	} else {
+		openHouse.EndedAt, openHouse.FollowUpRequestedAt, openHouse.IsFollowUpEnabled = nil, nil, false
+	}
+	if err := tx.WriteRecord(ctx, openHouse); err != nil {
+		return err
+	}
+	if !wasEnded && openHouse.EndedAt == nil {
+		return nil
+	}
+	return s.ReconcileFollowUps(ctx, tx, *openHouse)
+}
+
+// resolveReference returns nil for a record that is missing, so a deletion never refuses the write.
+func resolveReference[T store.DeletableRecord](ctx context.Context, tx *store.Transaction, recordID *uuid.UUID) (*uuid.UUID, error) {
+	if recordID == nil {
+		return nil, nil
+	}
+	_, err := store.GetRecord[T](ctx, tx.Store, tx.Agent.ID, *recordID)
+	if model.IsMissing(err) {
+		return nil, nil
+	}
+	return recordID, err
+}

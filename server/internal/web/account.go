@@ -1,0 +1,5 @@
+package web
+
+import "github.com/labstack/echo/v5"
+
+func (h *Handler) registerAccountRoutes(_ *echo.Group) {}

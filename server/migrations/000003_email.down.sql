@@ -1,0 +1,1 @@
+DROP TABLE suppressions, email_messages;
