@@ -1,6 +1,10 @@
 package api
 
-import "context"
+import (
+	"context"
+
+	"doorbook/server/internal/payload"
+)
 
 // PutOpenHouse handles PUT /open-houses/:id.
 func (h *Handler) PutOpenHouse(ctx context.Context, request PutOpenHouseRequestObject) (PutOpenHouseResponseObject, error) {
@@ -18,4 +22,17 @@ func (h *Handler) StartOpenHouse(ctx context.Context, request StartOpenHouseRequ
 func (h *Handler) EndOpenHouse(ctx context.Context, request EndOpenHouseRequestObject) (EndOpenHouseResponseObject, error) {
 	openHouse, err := h.service.EndOpenHouse(ctx, getAgentID(ctx), request.ID, request.Body.OccurredAt)
 	return EndOpenHouse200JSONResponse(openHouse), err
+}
+
+// ReopenOpenHouse handles POST /open-houses/:id/reopen.
+func (h *Handler) ReopenOpenHouse(ctx context.Context, request ReopenOpenHouseRequestObject) (ReopenOpenHouseResponseObject, error) {
+	openHouse, err := h.service.ReopenOpenHouse(ctx, getAgentID(ctx), request.ID, request.Body.OccurredAt)
+	return ReopenOpenHouse200JSONResponse(openHouse), err
+}
+
+// DeleteOpenHouse handles DELETE /open-houses/:id.
+func (h *Handler) DeleteOpenHouse(ctx context.Context, request DeleteOpenHouseRequestObject) (DeleteOpenHouseResponseObject, error) {
+	var visitorCount int
+	payload.ApplyOptional(&visitorCount, request.Params.VisitorCount)
+	return DeleteOpenHouse204Response{}, h.service.DeleteOpenHouse(ctx, getAgentID(ctx), request.ID, visitorCount)
 }

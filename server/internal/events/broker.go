@@ -4,6 +4,8 @@ package events
 import (
 	"context"
 	"log/slog"
+	"maps"
+	"slices"
 	"sync"
 	"time"
 
@@ -75,17 +77,32 @@ func (b *Broker) Run(ctx context.Context) error {
 	defer publisher.Wait()
 
 	subscription := b.client.Subscribe(ctx, b.channel)
-	messages := subscription.Channel()
+	messages := subscription.ChannelWithSubscriptions()
 	for {
 		select {
 		case <-ctx.Done():
 			return subscription.Close()
 		case message := <-messages:
-			if agentID, err := uuid.Parse(message.Payload); err == nil {
+			for _, agentID := range b.listAffectedAgents(message) {
 				b.signalSubscribers(agentID)
 			}
 		}
 	}
+}
+
+// listAffectedAgents returns every subscribed agent when Redis confirms a subscription, because
+// publications are lost while the client is disconnected.
+func (b *Broker) listAffectedAgents(message any) []uuid.UUID {
+	if publication, ok := message.(*redis.Message); ok {
+		agentID, err := uuid.Parse(publication.Payload)
+		if err != nil {
+			return nil
+		}
+		return []uuid.UUID{agentID}
+	}
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return slices.Collect(maps.Keys(b.subscribers))
 }
 
 func (b *Broker) sendPublications(ctx context.Context) {

@@ -4,6 +4,7 @@ package httpx
 import (
 	"errors"
 	"net/http"
+	"os"
 
 	"github.com/labstack/echo/v5"
 
@@ -38,6 +39,9 @@ func classifyError(err error) *model.Error {
 	}
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return newTooLargeError(sizeError.Limit)
+	}
+	if errors.Is(err, os.ErrDeadlineExceeded) { // A body that arrives too slowly is not malformed, so the client retries.
+		return model.NewError(model.KindUnavailable, "unavailable", "the request timed out")
 	}
 	switch status := echo.StatusCode(err); {
 	case status == http.StatusNotFound || status == http.StatusMethodNotAllowed:

@@ -45,5 +45,9 @@ func LimitRequest(maxBytes int64, timeout time.Duration) echo.MiddlewareFunc {
 }
 
 func newTooLargeError(maxBytes int64) *model.Error {
-	return model.NewError(model.KindTooLarge, "too_large", "the request body must have at most %d KB", maxBytes>>10)
+	limit, unit := maxBytes>>10, "KB"
+	if limit >= 1<<10 {
+		limit, unit = limit>>10, "MB"
+	}
+	return model.NewError(model.KindTooLarge, "too_large", "the request body must have at most %d %s", limit, unit)
 }

@@ -1,6 +1,7 @@
 package model
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,3 +37,35 @@ type Listing struct {
 
 // Collection names the record type in the sync feed.
 func (Listing) Collection() Collection { return Listings }
+
+// ArrangePhotos returns a copy of photos, which are sorted by position, with Position and IsCover derived.
+// The photos in PhotoIDs come first, in that order, and the others keep their order.
+// The cover is CoverPhotoID when that photo exists, and position 0 otherwise.
+func (l Listing) ArrangePhotos(photos []Photo) []Photo {
+	getRank := func(photo Photo) int {
+		if index := slices.Index(l.PhotoIDs, photo.ID); index >= 0 {
+			return index
+		}
+		return len(l.PhotoIDs)
+	}
+	arranged := slices.Clone(photos)
+	slices.SortStableFunc(arranged, func(first, second Photo) int { return getRank(first) - getRank(second) })
+
+	coverIndex := max(0, slices.IndexFunc(arranged, func(photo Photo) bool { return l.isCoverPhotoID(photo.ID) }))
+	for index := range arranged {
+		arranged[index].Position, arranged[index].IsCover = index, index == coverIndex
+	}
+	return arranged
+}
+
+// RemovePhotoID removes a deleted photo from the requested order and cover.
+func (l *Listing) RemovePhotoID(photoID uuid.UUID) {
+	l.PhotoIDs = slices.DeleteFunc(l.PhotoIDs, func(id uuid.UUID) bool { return id == photoID })
+	if l.isCoverPhotoID(photoID) {
+		l.CoverPhotoID = nil
+	}
+}
+
+func (l Listing) isCoverPhotoID(photoID uuid.UUID) bool {
+	return l.CoverPhotoID != nil && *l.CoverPhotoID == photoID
+}

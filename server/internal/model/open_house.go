@@ -78,3 +78,8 @@ func (o OpenHouse) WithStatus(now time.Time) OpenHouse {
 func (o OpenHouse) Location() *time.Location {
 	return loadLocation(o.TimeZone)
 }
+
+// Month returns the calendar month, as YYYY-MM, in which the open house counts against the free plan.
+func (o OpenHouse) Month() string {
+	return o.StartsAt.In(o.Location()).Format("2006-01")
+}

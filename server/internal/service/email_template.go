@@ -21,3 +21,12 @@ func (s *Service) PutEmailTemplate(ctx context.Context, agentID, templateID uuid
 		return tx.WriteRecord(ctx, &template)
 	})
 }
+
+// DeleteEmailTemplate deletes an email template and removes it from its open houses.
+func (s *Service) DeleteEmailTemplate(ctx context.Context, agentID, templateID uuid.UUID) error {
+	return deleteRecord(ctx, s, agentID, templateID, func(tx *store.Transaction, _ model.EmailTemplate) error {
+		return s.updateOpenHouses(ctx, tx, model.OpenHouse{TemplateID: &templateID}, func(openHouse *model.OpenHouse) {
+			openHouse.TemplateID = nil
+		})
+	})
+}

@@ -45,8 +45,33 @@ func (s *Service) PatchListing(ctx context.Context, agentID, listingID uuid.UUID
 		if patch.CoverPhotoID != nil {
 			listing.CoverPhotoID = patch.CoverPhotoID
 		}
-		return tx.UpdateRecord(ctx, &listing)
+		return saveListingAndPhotoOrder(ctx, tx, &listing)
 	})
+}
+
+// DeleteListing deletes a listing with its photos, open houses, visitors and email messages.
+func (s *Service) DeleteListing(ctx context.Context, agentID, listingID uuid.UUID, confirmedVisitorCount int) error {
+	var photos []model.Photo
+	err := deleteRecord(ctx, s, agentID, listingID, func(tx *store.Transaction, _ model.Listing) error {
+		openHouses, err := tx.ListListingOpenHouses(ctx, listingID)
+		if err != nil {
+			return err
+		}
+		if err := deleteOpenHouses(ctx, tx, openHouses, confirmedVisitorCount); err != nil {
+			return err
+		}
+		if photos, err = tx.ListPhotos(ctx, agentID, listingID); err != nil {
+			return err
+		}
+		return tx.DeleteListingPhotos(ctx, listingID)
+	})
+	if err != nil {
+		return err
+	}
+	for _, photo := range photos {
+		s.discardPhotoFiles(photo.StoragePath)
+	}
+	return nil
 }
 
 func generatePageSlug(address string) string {

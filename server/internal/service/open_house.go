@@ -11,6 +11,8 @@ import (
 	"doorbook/server/internal/store"
 )
 
+var errReopenExpired = model.NewError(model.KindConflict, "reopen_expired", "occurredAt must be earlier than endsAt + %s", model.EndGracePeriod)
+
 // PutOpenHouse creates or replaces an open house.
 func (s *Service) PutOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, input payload.OpenHouseInput) (model.OpenHouse, error) {
 	openHouse, err := writeRecord[model.OpenHouse](ctx, s, agentID, openHouseID, func(tx *store.Transaction) error {
@@ -31,9 +33,15 @@ func (s *Service) PutOpenHouse(ctx context.Context, agentID, openHouseID uuid.UU
 		if openHouse.TemplateID, err = resolveReference[model.EmailTemplate](ctx, tx, input.TemplateID); err != nil {
 			return err
 		}
+		previousMonth := openHouse.Month()
 		openHouse.ListingID, openHouse.Notice, openHouse.PhoneCountry = input.ListingID, input.Notice, input.PhoneCountry
 		openHouse.StartsAt, openHouse.EndsAt, openHouse.TimeZone = input.StartsAt, input.EndsAt, input.TimeZone
 		openHouse.SendDelayHours, openHouse.SkipsRepresentedVisitors = input.SendDelayHours, input.SkipsRepresentedVisitors
+		if openHouse.Month() != previousMonth { // The previous month of a new open house is in the year 1.
+			if err := s.checkOpenHouseLimit(ctx, tx, openHouse); err != nil {
+				return err
+			}
+		}
 		return s.saveOpenHouse(ctx, tx, &openHouse)
 	})
 	return openHouse.WithStatus(s.Now()), err
@@ -58,6 +66,31 @@ func (s *Service) EndOpenHouse(ctx context.Context, agentID, openHouseID uuid.UU
 		}
 		openHouse.ManuallyEndedAt = new(s.clampTime(occurredAt))
 		return nil
+	})
+}
+
+// ReopenOpenHouse undoes the manual end. The time of the tap decides, because it may have happened offline.
+func (s *Service) ReopenOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, occurredAt time.Time) (model.OpenHouse, error) {
+	return s.updateOpenHouse(ctx, agentID, openHouseID, func(_ *store.Transaction, openHouse *model.OpenHouse) error {
+		if !s.clampTime(occurredAt).Before(openHouse.EndsAt.Add(model.EndGracePeriod)) {
+			return errReopenExpired
+		}
+		if openHouse.ManuallyEndedAt == nil {
+			return errUnchanged
+		}
+		openHouse.ManuallyEndedAt = nil
+		return nil
+	})
+}
+
+// DeleteOpenHouse deletes an open house with its visitors and email messages.
+func (s *Service) DeleteOpenHouse(ctx context.Context, agentID, openHouseID uuid.UUID, confirmedVisitorCount int) error {
+	return s.runDeletion(ctx, agentID, func(tx *store.Transaction) error {
+		openHouse, err := store.GetRecord[model.OpenHouse](ctx, tx.Store, agentID, openHouseID)
+		if err != nil {
+			return err
+		}
+		return deleteOpenHouses(ctx, tx, []model.OpenHouse{openHouse}, confirmedVisitorCount)
 	})
 }
 

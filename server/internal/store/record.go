@@ -57,7 +57,8 @@ func (tx *Transaction) InsertRecord(ctx context.Context, record WritableRecord) 
 // UpdateRecord writes every column of a record that this transaction has read.
 func (tx *Transaction) UpdateRecord(ctx context.Context, record WritableRecord) error {
 	tx.stampRecord(record)
-	result := tx.db.WithContext(ctx).Where("agent_id = ?", tx.Agent.ID).Select("*").Omit("id", "agent_id").Updates(record)
+	// The id is explicit, because GORM drops the primary key condition for the nil UUID.
+	result := tx.db.WithContext(ctx).Where("agent_id = ? AND id = ?", tx.Agent.ID, record.Base().ID).Select("*").Omit("id", "agent_id").Updates(record)
 	return wrapError("update record", requireAffectedRow(result))
 }
 
