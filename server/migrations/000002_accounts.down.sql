@@ -1,1 +1,1 @@
-DROP TABLE receipts, sessions;
+DROP TABLE deleted_accounts, attempt_counters, account_tokens, authorizations, identities, receipts, sessions;

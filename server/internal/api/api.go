@@ -29,7 +29,9 @@ func RegisterRoutes(server *echo.Echo, operations *service.Service, shutdown <-c
 	h := &Handler{service: operations, store: operations.Store, now: operations.Now, shutdown: shutdown}
 	authenticate := h.newAuthentication()
 
-	jsonRoutes := server.Group("", httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout), authenticate, readIdempotencyKey)
+	jsonRoutes := server.Group("", httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout),
+		h.newAuthRateLimit(), authenticate, readIdempotencyKey, readClientAddress)
+	h.registerAuthorizationRoutes(jsonRoutes)
 	RegisterHandlers(jsonRoutes, NewStrictHandler(h, []StrictMiddlewareFunc{validateRequestBody}))
 
 	h.registerUploadRoutes(server, authenticate)

@@ -2,30 +2,40 @@ package api
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 	echojwt "github.com/labstack/echo-jwt/v5"
 	"github.com/labstack/echo/v5"
 
 	"doorbook/server/internal/auth"
+	"doorbook/server/internal/httpx"
 	"doorbook/server/internal/model"
 	"doorbook/server/internal/service"
 )
 
-const principalKey = "principal"
+const (
+	principalKey          = "principal"
+	authRequestsPerMinute = 120
+)
 
-type principalContextKey struct{}
+type (
+	principalContextKey     struct{}
+	clientAddressContextKey struct{}
+)
 
 // publicRoutes need no access token. Every other API route does.
 var publicRoutes = map[string]bool{
-	"/settings":             true,
-	"/auth/signup":          true,
-	"/auth/login":           true,
-	"/auth/google":          true,
-	"/auth/apple":           true,
-	"/auth/refresh":         true,
-	"/auth/logout":          true,
-	"/auth/forgot-password": true,
+	"/settings":                true,
+	"/auth/signup":             true,
+	"/auth/login":              true,
+	"/auth/google":             true,
+	"/auth/apple":              true,
+	"/auth/refresh":            true,
+	"/auth/logout":             true,
+	"/auth/forgot-password":    true,
+	authorizationStartRoute:    true,
+	authorizationCallbackRoute: true,
 }
 
 // newAuthentication looks the session up after the token is parsed, so a database outage is 503, not 401.
@@ -43,6 +53,33 @@ func (h *Handler) newAuthentication() echo.MiddlewareFunc {
 			return h.service.CheckSession(ctx, principal)
 		},
 	})
+}
+
+// newAuthRateLimit limits the /auth/* requests of each IP address.
+func (h *Handler) newAuthRateLimit() echo.MiddlewareFunc {
+	limiter := httpx.NewRateLimiter(authRequestsPerMinute, h.now)
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			if strings.HasPrefix(c.Path(), "/auth/") {
+				if err := limiter.CountRequest(c.RealIP()); err != nil {
+					return err
+				}
+			}
+			return next(c)
+		}
+	}
+}
+
+// readClientAddress passes the IP address to the strict handlers, which receive no request.
+func readClientAddress(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c *echo.Context) error {
+		c.SetRequest(c.Request().WithContext(context.WithValue(c.Request().Context(), clientAddressContextKey{}, c.RealIP())))
+		return next(c)
+	}
+}
+
+func getClientAddress(ctx context.Context) string {
+	return ctx.Value(clientAddressContextKey{}).(string)
 }
 
 func getPrincipal(ctx context.Context) auth.Principal {

@@ -2,6 +2,8 @@ package api
 
 import (
 	"context"
+	"maps"
+	"slices"
 
 	"doorbook/server/internal/payload"
 )
@@ -15,6 +17,6 @@ func (h *Handler) buildServerSettings() payload.ServerSettings {
 	return payload.ServerSettings{
 		PublicURL:         h.service.Config.PublicURL,
 		SupportEmail:      h.service.Config.SupportEmail,
-		IdentityProviders: []string{},
+		IdentityProviders: ensureSlice(slices.Sorted(maps.Keys(h.service.IdentityProviders))),
 	}
 }

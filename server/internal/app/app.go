@@ -39,6 +39,12 @@ type Options struct {
 	PasswordCost int
 	// CORSOrigins are the browser origins that may call the API.
 	CORSOrigins []string
+	// ProviderEndpoints replaces the endpoints of the identity providers that it names.
+	ProviderEndpoints map[string]auth.ProviderEndpoints
+	// AllowsRedirectURI accepts addresses, besides the app's own, at which a provider login may end.
+	AllowsRedirectURI func(redirectURI string) bool
+	// PurchaseVerifier verifies store purchases. Without one, the server refuses them.
+	PurchaseVerifier service.PurchaseVerifier
 }
 
 // App is one server instance.
@@ -84,6 +90,10 @@ func New(settings config.Config, options Options) (*App, error) {
 		Sender:    sender,
 		Logger:    options.Logger,
 		Now:       options.Now,
+
+		IdentityProviders: newIdentityProviders(settings, options),
+		AllowsRedirectURI: options.AllowsRedirectURI,
+		PurchaseVerifier:  options.PurchaseVerifier,
 	})
 	return &App{Service: operations, options: options, redis: redisClient}, nil
 }
@@ -107,6 +117,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
 	})
+	defer a.Service.WaitForBackgroundTasks()
 	return group.Wait()
 }
 

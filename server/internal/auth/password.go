@@ -1,9 +1,13 @@
 package auth
 
 import (
+	"slices"
 	"sync"
 	"unicode/utf8"
 
+	"github.com/trustelem/zxcvbn/match"
+	"github.com/trustelem/zxcvbn/matching"
+	"github.com/trustelem/zxcvbn/scoring"
 	"golang.org/x/crypto/bcrypt"
 
 	"doorbook/server/internal/model"
@@ -12,6 +16,8 @@ import (
 const (
 	minPasswordLength = 8
 	maxPasswordBytes  = 72
+	// minGuessCount is a tenth of what the app's meter requires for "fair", so that the meter decides borderline cases.
+	minGuessCount = 1e5
 )
 
 // PasswordHasher hashes and compares passwords with bcrypt.
@@ -35,6 +41,9 @@ func (h *PasswordHasher) HashPassword(password string) (string, error) {
 	if len(password) > maxPasswordBytes {
 		return "", model.NewFieldError("password", "too_long", "password must have at most %d bytes", maxPasswordBytes)
 	}
+	if estimateGuesses(password) < minGuessCount {
+		return "", model.NewFieldError("password", "weak_password", "password must not be a common password or pattern")
+	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), h.cost)
 	return string(hash), err
 }
@@ -46,4 +55,13 @@ func (h *PasswordHasher) MatchPassword(hash, password string) bool {
 		comparedHash, _ = h.getDummyHash() // On failure the comparison below fails too.
 	}
 	return bcrypt.CompareHashAndPassword(comparedHash, []byte(password)) == nil && len(password) <= maxPasswordBytes
+}
+
+// estimateGuesses is zxcvbn with the list of common passwords as its only dictionary. The app's meter
+// has no lists of names and words, so using them here would refuse passwords that the meter accepts.
+func estimateGuesses(password string) float64 {
+	matches := slices.DeleteFunc(matching.Omnimatch(password, nil), func(candidate *match.Match) bool {
+		return candidate.Pattern == "dictionary" && candidate.DictionaryName != "passwords"
+	})
+	return scoring.MostGuessableMatchSequence(password, matches, false).Guesses
 }

@@ -5,10 +5,13 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+
+	"doorbook/server/internal/model"
 )
 
 // The token lifetimes. A refresh token's lifetime starts again at each use.
@@ -61,4 +64,15 @@ func (i *TokenIssuer) ParseAccessToken(token string) (Principal, error) {
 func HashToken(token string) string {
 	digest := sha256.Sum256([]byte(token))
 	return hex.EncodeToString(digest[:])
+}
+
+// GenerateRefreshToken returns a random token that names its agent, who is then known even without a session row.
+func GenerateRefreshToken(agentID uuid.UUID) string {
+	return agentID.String() + "." + model.GenerateToken()
+}
+
+// ParseRefreshToken returns the agent that token names. Only a session row proves that token is valid.
+func ParseRefreshToken(token string) (uuid.UUID, error) {
+	agentID, _, _ := strings.Cut(token, ".")
+	return uuid.Parse(agentID)
 }

@@ -2,6 +2,8 @@ package model
 
 import (
 	"crypto/rand"
+	"fmt"
+	"math/big"
 	"strings"
 )
 
@@ -16,4 +18,10 @@ func GenerateToken() string {
 // GenerateShortToken returns a token for a link that is printed in public.
 func GenerateShortToken() string {
 	return GenerateToken()[:shortTokenLength]
+}
+
+// GenerateNumericCode returns six random digits.
+func GenerateNumericCode() string {
+	number, _ := rand.Int(rand.Reader, big.NewInt(1_000_000)) // rand.Reader never fails.
+	return fmt.Sprintf("%06d", number)
 }

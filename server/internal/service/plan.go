@@ -14,6 +14,7 @@ func (s *Service) GrantPremium(ctx context.Context, email string, expiresAt time
 		return err
 	}
 	_, err = s.updateAgent(ctx, agent.ID, func(tx *store.Transaction) error {
+		tx.Agent.SubscriptionProductID = ""
 		return s.setPremiumExpiry(ctx, tx, expiresAt)
 	})
 	return err

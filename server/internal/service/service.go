@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,11 +35,18 @@ type Dependencies struct {
 	Sender    *email.Sender
 	Logger    *slog.Logger
 	Now       func() time.Time
+	// IdentityProviders holds the configured providers by name.
+	IdentityProviders map[string]*auth.IdentityProvider
+	// AllowsRedirectURI accepts redirect URIs besides AppRedirectURI. It may be nil.
+	AllowsRedirectURI func(redirectURI string) bool
+	// PurchaseVerifier is nil when the server accepts no purchases.
+	PurchaseVerifier PurchaseVerifier
 }
 
 // Service performs the write operations.
 type Service struct {
 	Dependencies
+	backgroundTasks sync.WaitGroup
 }
 
 // New returns a Service.

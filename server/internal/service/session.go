@@ -11,7 +11,10 @@ import (
 	"doorbook/server/internal/payload"
 )
 
-var errInvalidCredentials = model.NewError(model.KindUnauthenticated, "invalid_credentials", "email or password is wrong")
+var (
+	errInvalidCredentials = model.NewError(model.KindUnauthenticated, "invalid_credentials", "email or password is wrong")
+	errAccountDeleted     = model.NewError(model.KindUnauthenticated, "account_deleted", "the account was deleted")
+)
 
 // SignUp creates an agent with a password, and a session.
 func (s *Service) SignUp(ctx context.Context, request payload.SignUpRequest) (payload.Session, error) {
@@ -29,12 +32,16 @@ func (s *Service) SignUp(ctx context.Context, request payload.SignUpRequest) (pa
 }
 
 // LogIn creates a session for an email and password.
-func (s *Service) LogIn(ctx context.Context, request payload.LoginRequest) (payload.Session, error) {
+func (s *Service) LogIn(ctx context.Context, request payload.LoginRequest, clientAddress string) (payload.Session, error) {
 	agent, err := s.Store.GetAgentByEmail(ctx, request.Email)
 	if err != nil && !errors.Is(err, model.ErrNotFound) {
 		return payload.Session{}, err
 	}
-	if !s.Passwords.MatchPassword(agent.PasswordHash, request.Password) {
+	isMatch := s.Passwords.MatchPassword(agent.PasswordHash, request.Password)
+	if err := s.recordAttempt(ctx, newPasswordLimit(request.Email, clientAddress), isMatch); err != nil {
+		return payload.Session{}, err
+	}
+	if !isMatch {
 		return payload.Session{}, errInvalidCredentials
 	}
 	return s.createSession(ctx, agent)
@@ -42,10 +49,14 @@ func (s *Service) LogIn(ctx context.Context, request payload.LoginRequest) (payl
 
 // RefreshSession rotates refreshToken and issues a new access token.
 func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (payload.Session, error) {
-	newToken, now := model.GenerateToken(), s.Now()
+	agentID, err := auth.ParseRefreshToken(refreshToken)
+	if err != nil {
+		return payload.Session{}, model.ErrUnauthenticated
+	}
+	newToken, now := auth.GenerateRefreshToken(agentID), s.Now()
 	session, err := s.Store.RotateSession(ctx, auth.HashToken(refreshToken), auth.HashToken(newToken), now, now.Add(auth.RefreshTokenLifetime))
 	if errors.Is(err, model.ErrNotFound) {
-		return payload.Session{}, model.ErrUnauthenticated
+		return payload.Session{}, s.explainMissingSession(ctx, agentID)
 	}
 	if err != nil {
 		return payload.Session{}, err
@@ -69,17 +80,31 @@ func (s *Service) LogOut(ctx context.Context, refreshToken string) error {
 	return err
 }
 
-// CheckSession returns model.ErrUnauthenticated when the principal's session has been revoked.
+// CheckSession returns an error of model.KindUnauthenticated when the principal's session has been revoked.
 func (s *Service) CheckSession(ctx context.Context, principal auth.Principal) error {
 	exists, err := s.Store.HasSession(ctx, principal.SessionID)
 	if err == nil && !exists {
-		return model.ErrUnauthenticated
+		return s.explainMissingSession(ctx, principal.AgentID)
 	}
 	return err
 }
 
+// explainMissingSession reports account_deleted only for a recorded deletion. That code erases the
+// device's outbox, and an agent is also missing after the restore of an older database.
+func (s *Service) explainMissingSession(ctx context.Context, agentID uuid.UUID) error {
+	isDeleted, err := s.Store.IsAccountDeleted(ctx, auth.HashToken(agentID.String()))
+	switch {
+	case err != nil:
+		return err
+	case isDeleted:
+		return errAccountDeleted
+	default:
+		return model.ErrUnauthenticated
+	}
+}
+
 func (s *Service) createSession(ctx context.Context, agent model.Agent) (payload.Session, error) {
-	refreshToken := model.GenerateToken()
+	refreshToken := auth.GenerateRefreshToken(agent.ID)
 	session := model.Session{
 		ID:               uuid.New(),
 		AgentID:          agent.ID,

@@ -11,7 +11,7 @@ import (
 
 // CreateSession stores a new session.
 func (s *Store) CreateSession(ctx context.Context, session *model.Session) error {
-	return wrapError("create session", s.db.WithContext(ctx).Create(session).Error)
+	return wrapError("create session", s.createExpiringRow(ctx, "sessions", session))
 }
 
 // HasSession reports whether sessionID has not been revoked.
@@ -39,4 +39,10 @@ func (s *Store) DeleteSessionByToken(ctx context.Context, tokenHash string) (mod
 		Raw("DELETE FROM sessions WHERE refresh_token_hash = ? OR previous_token_hash = ? RETURNING *", tokenHash, tokenHash).
 		Take(&session).Error
 	return session, wrapError("delete session", err)
+}
+
+// DeleteOtherSessions revokes every session of the agent but keptSessionID, which may be uuid.Nil.
+func (tx *Transaction) DeleteOtherSessions(ctx context.Context, keptSessionID uuid.UUID) error {
+	err := tx.db.WithContext(ctx).Exec("DELETE FROM sessions WHERE agent_id = ? AND id <> ?", tx.Agent.ID, keptSessionID).Error
+	return wrapError("delete sessions", err)
 }

@@ -1,0 +1,110 @@
+package service
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"doorbook/server/internal/model"
+	"doorbook/server/internal/payload"
+	"doorbook/server/internal/store"
+)
+
+const maxAgentNameLength = 100
+
+var errLastLoginMethod = model.NewError(model.KindConflict, "last_login_method", "the agent's only login method cannot be unlinked")
+
+// LogInWithProvider creates a session for the identity that code proves, and an agent when the identity is new.
+// It never links by email: an address that has an account gives store.ErrEmailTaken.
+func (s *Service) LogInWithProvider(ctx context.Context, providerName string, code payload.ProviderCode) (payload.Session, error) {
+	authorization, err := s.redeemProviderCode(ctx, providerName, code)
+	if errors.Is(err, errInvalidCode) {
+		return payload.Session{}, model.NewError(model.KindUnauthenticated, errInvalidCode.Code, "%s", errInvalidCode.Message)
+	}
+	if err != nil {
+		return payload.Session{}, err
+	}
+	agent, err := s.getOrCreateAgent(ctx, authorization)
+	if err != nil {
+		return payload.Session{}, err
+	}
+	return s.createSession(ctx, agent)
+}
+
+func (s *Service) getOrCreateAgent(ctx context.Context, authorization model.Authorization) (model.Agent, error) {
+	agentID, err := s.Store.RefreshIdentity(ctx, authorization)
+	if err == nil {
+		return s.Store.GetAgent(ctx, agentID)
+	}
+	if !errors.Is(err, model.ErrNotFound) {
+		return model.Agent{}, err
+	}
+	localPart, _, _ := strings.Cut(authorization.Email, "@")
+	name := fmt.Sprintf("%.*s", maxAgentNameLength, cmp.Or(authorization.Name, localPart))
+	agent := model.NewAgent(name, authorization.Email, s.Now())
+	agent.LoginMethods = []string{authorization.Provider}
+	err = s.Store.CreateAgentWithIdentity(ctx, &agent, authorization.BuildIdentity(agent.ID))
+	return agent, err
+}
+
+// LinkIdentity adds the identity that code proves to the agent's login methods.
+func (s *Service) LinkIdentity(ctx context.Context, agentID uuid.UUID, providerName string, code payload.ProviderCode) (model.Agent, error) {
+	authorization, err := s.redeemProviderCode(ctx, providerName, code)
+	if err != nil {
+		return model.Agent{}, err
+	}
+	return s.updateAgent(ctx, agentID, func(tx *store.Transaction) error {
+		if err := tx.UpsertIdentity(ctx, authorization.BuildIdentity(agentID)); err != nil {
+			return err
+		}
+		return deriveLoginMethods(ctx, tx)
+	})
+}
+
+// UnlinkIdentity removes a login method, unless it is the last one. An unlinked provider is no error.
+func (s *Service) UnlinkIdentity(ctx context.Context, agentID uuid.UUID, providerName string) (model.Agent, error) {
+	var unlinkedIdentities []model.Identity
+	agent, err := s.updateAgent(ctx, agentID, func(tx *store.Transaction) (err error) {
+		unlinkedIdentities, err = unlinkIdentities(ctx, tx, func(identity model.Identity) bool { return identity.Provider == providerName })
+		if err == nil && len(tx.Agent.LoginMethods) == 0 {
+			return errLastLoginMethod
+		}
+		return err
+	})
+	if err == nil {
+		s.revokeGrants(ctx, unlinkedIdentities)
+	}
+	return agent, err
+}
+
+// unlinkIdentities deletes and returns the identities that match. The caller revokes their grants after the commit.
+func unlinkIdentities(ctx context.Context, tx *store.Transaction, matches func(model.Identity) bool) ([]model.Identity, error) {
+	identities, err := tx.ListIdentities(ctx)
+	if err != nil {
+		return nil, err
+	}
+	var unlinkedIdentities []model.Identity
+	for _, identity := range identities {
+		if !matches(identity) {
+			continue
+		}
+		if err := tx.DeleteIdentity(ctx, identity); err != nil {
+			return nil, err
+		}
+		unlinkedIdentities = append(unlinkedIdentities, identity)
+	}
+	return unlinkedIdentities, deriveLoginMethods(ctx, tx)
+}
+
+// revokeGrants runs in the background, so a provider's outage blocks no deletion.
+func (s *Service) revokeGrants(ctx context.Context, identities []model.Identity) {
+	for _, identity := range identities {
+		if provider, isConfigured := s.IdentityProviders[identity.Provider]; isConfigured {
+			s.runInBackground(ctx, "revoke grant", func(ctx context.Context) error { return provider.RevokeGrant(ctx, identity.GrantToken) })
+		}
+	}
+}
