@@ -2,29 +2,80 @@
 package web
 
 import (
+	"net/http"
+	"regexp"
+	"strings"
 	"time"
 
 	"github.com/labstack/echo/v5"
+	"github.com/labstack/echo/v5/middleware"
 
 	"doorbook/server/internal/httpx"
+	"doorbook/server/internal/model"
 	"doorbook/server/internal/service"
 	"doorbook/server/internal/store"
 )
 
+const minCompressedBytes = 1024
+
+var linkTokenPattern = regexp.MustCompile(`^[a-z0-9_-]{1,100}$`)
+
 // Handler serves the public routes.
 type Handler struct {
-	service *service.Service
-	store   *store.Store
-	now     func() time.Time
+	service       *service.Service
+	store         *store.Store
+	now           func() time.Time
+	signInLimiter *httpx.RateLimiter
 }
 
 // RegisterRoutes adds the public routes to server.
 func RegisterRoutes(server *echo.Echo, operations *service.Service) {
-	h := &Handler{service: operations, store: operations.Store, now: operations.Now}
-	pages := server.Group("", httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout))
+	h := &Handler{
+		service:       operations,
+		store:         operations.Store,
+		now:           operations.Now,
+		signInLimiter: httpx.NewRateLimiter(maxSignInsPerMinute, operations.Now),
+	}
+	pages := server.Group("",
+		renderErrors,
+		httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout),
+		middleware.GzipWithConfig(middleware.GzipConfig{MinLength: minCompressedBytes}),
+	)
 
-	pages.GET("/", h.showHome)
+	pages.GET("/", showHome)
+	pages.GET("/favicon.svg", sendFavicon)
+	pages.GET("/phone-formats/:country", sendPhoneFormats)
+	pages.GET("/v/:publicToken", h.showSignInForm)
+	pages.POST("/v/:publicToken", h.submitSignInForm)
+	pages.GET("/v/:publicToken/thanks", h.showThanks)
+	pages.GET("/v/:publicToken/contact.vcf", h.sendHostContactCard)
+	pages.GET("/a/:agentToken", h.resolveAgentCode)
+	pages.GET("/a/:agentToken/contact.vcf", h.sendAgentContactCard)
+	pages.GET("/p/:pageSlug", h.showProperty)
+	pages.GET("/p/:pageSlug/open-house.ics", h.sendCalendarEvent)
+	pages.GET("/r/:reportToken", h.showReport)
 	h.registerAccountRoutes(pages)
 	h.registerEmailRoutes(pages)
 	h.registerMediaRoutes(server.Group("/media"))
+	server.RouteNotFound("/*", showUnknownRoute)
+}
+
+// readLinkToken returns the path parameter name in lower case, because people type links from signs.
+// It returns model.ErrNotFound for a value that no token or slug can have.
+func readLinkToken(c *echo.Context, name string) (string, error) {
+	token := strings.ToLower(c.Param(name))
+	if !linkTokenPattern.MatchString(token) {
+		return "", model.ErrNotFound
+	}
+	return token, nil
+}
+
+func sendFavicon(c *echo.Context) error {
+	setCacheLifetime(c)
+	return c.Blob(http.StatusOK, "image/svg+xml", []byte(readAsset("logo.svg")))
+}
+
+// setCacheLifetime marks a response that changes only with a new release.
+func setCacheLifetime(c *echo.Context) {
+	c.Response().Header().Set(echo.HeaderCacheControl, "public, max-age=86400")
 }

@@ -1,10 +1,26 @@
-<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<title>{{.Title}}</title>
-<h1>{{.Title}}</h1>
-<p>{{.Text}}</p>
-{{if .ButtonLabel}}<form method="post">
-  {{with .Password}}<label>New password <input name="password" type="password" autocomplete="new-password"></label><p>{{.Error}}</p>{{end}}
-  <button>{{.ButtonLabel}}</button>
-</form>{{end}}
+{{define "title"}}{{.Title}}{{end}}
+
+{{define "content"}}
+<main class="centered">
+  <div class="card message stack">
+    <img src="/favicon.svg" alt="Doorbook" width="56" height="56">
+    <div class="heading">
+      <h1 tabindex="-1">{{.Title}}</h1>
+      <p id="reason">{{.Text}}</p>
+    </div>
+    {{if .ButtonLabel}}
+    <form class="stack" method="post">
+      {{with .Password}}
+      <div class="field">
+        <label for="password">New password</label>
+        <input class="input" id="password" name="password" type="password" autocomplete="new-password" required autofocus
+          aria-describedby="password-error"{{if .Error}} aria-invalid="true"{{end}}>
+        <p class="error" id="password-error">{{.Error}}</p>
+      </div>
+      {{end}}
+      <button class="button">{{.ButtonLabel}}</button>
+    </form>
+    {{end}}
+  </div>
+</main>
+{{end}}

@@ -1,0 +1,25 @@
+.home-link {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px;
+  transition: transform 0.12s;
+}
+
+.home-link:active {
+  transform: scale(0.97);
+}
+
+.home-link > div {
+  display: grid;
+  flex: 1;
+  gap: 4px;
+}
+
+.home-link h2 {
+  font-size: 1.125rem;
+}
+
+.home-link > .icon {
+  color: var(--text-secondary);
+}
