@@ -1,1 +1,1 @@
-DROP TABLE suppressions, email_messages;
+DROP TABLE unsubscribe_tokens, suppressions, deliveries, erased_follow_ups, email_messages;

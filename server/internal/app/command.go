@@ -32,6 +32,8 @@ func RunCommand(ctx context.Context, arguments []string, environment map[string]
 		return store.Migrate(settings.DatabaseURL)
 	case "grant-premium":
 		return withApp(environment, options, func(app *App) error { return app.grantPremium(ctx, arguments[1:]) })
+	case "reset-sync":
+		return withApp(environment, options, func(app *App) error { return app.resetSync(ctx) })
 	default:
 		return errUsage
 	}
@@ -78,4 +80,12 @@ func (a *App) grantPremium(ctx context.Context, arguments []string) error {
 		a.options.Logger.Info("granted premium", "until", *until)
 	}
 	return err
+}
+
+func (a *App) resetSync(ctx context.Context) error {
+	if err := a.Service.ResetSync(ctx); err != nil {
+		return err
+	}
+	a.options.Logger.Info("started a new sync epoch")
+	return nil
 }

@@ -7,11 +7,13 @@ import (
 
 func newSender(settings config.Mail) (*email.Sender, error) {
 	return email.NewSender(email.Settings{
-		Host:     settings.SMTPHost,
-		Port:     int(settings.SMTPPort),
-		TLS:      settings.SMTPTLS,
-		Username: settings.SMTPUsername,
-		Password: settings.SMTPPassword,
-		From:     settings.MailFrom,
+		Host:          settings.SMTPHost,
+		Port:          int(settings.SMTPPort),
+		TLS:           settings.SMTPTLS,
+		Username:      settings.SMTPUsername,
+		Password:      settings.SMTPPassword,
+		From:          settings.MailFrom,
+		Timeout:       settings.SMTPTimeout,
+		BounceAddress: settings.BounceAddress,
 	})
 }

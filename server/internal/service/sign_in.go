@@ -31,7 +31,13 @@ func (s *Service) PutVisitor(ctx context.Context, agentID, visitorID uuid.UUID, 
 		if !errors.Is(err, model.ErrNotFound) {
 			return err
 		}
-		return s.insertVisitor(ctx, tx, &visitor)
+		if err := s.insertVisitor(ctx, tx, &visitor); err != nil {
+			return err
+		}
+		if input.IsRestored || s.checkCRM(tx.Agent) != nil {
+			return nil
+		}
+		return tx.ScheduleCRMDelivery(ctx, visitorID, s.Now())
 	})
 	return visitor.Redact(), err
 }
@@ -45,10 +51,11 @@ func (s *Service) insertVisitor(ctx context.Context, tx *store.Transaction, visi
 	if err := tx.InsertRecord(ctx, visitor); err != nil {
 		return err
 	}
-	if openHouse.EndedAt == nil {
+	if openHouse.EndedAt == nil || visitor.Email == "" {
 		return nil
 	}
-	return s.ReconcileFollowUps(ctx, tx, openHouse)
+	_, err = s.reconcile(ctx, tx, openHouse, reconciliation{recipient: visitor.Email})
+	return err
 }
 
 func (s *Service) buildVisitor(visitorID uuid.UUID, input payload.VisitorInput) (model.Visitor, error) {
