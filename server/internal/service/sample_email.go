@@ -12,7 +12,10 @@ import (
 	"doorbook/server/internal/store"
 )
 
-const sampleFirstName = "Maya"
+const (
+	sampleFirstName   = "Maya"
+	maxTestEmailCount = 10
+)
 
 var (
 	sampleListing   = model.Listing{Address: "123 Sample Street, Springfield"}
@@ -23,6 +26,9 @@ var (
 func (s *Service) SendTestEmail(ctx context.Context, agentID uuid.UUID, template payload.EmailTemplateInput) error {
 	agent, err := s.Store.GetAgent(ctx, agentID)
 	if err != nil {
+		return err
+	}
+	if err := s.countTestEmail(ctx, agent); err != nil {
 		return err
 	}
 	listing, err := s.Store.GetNewestListing(ctx, agentID)
@@ -58,6 +64,9 @@ func (s *Service) SendCRMTest(ctx context.Context, agentID uuid.UUID) error {
 	if err := s.checkCRM(agent); err != nil {
 		return err
 	}
+	if err := s.countTestEmail(ctx, agent); err != nil {
+		return err
+	}
 	message, err := email.CRMLead{Agent: agent, Listing: sampleListing, Visitor: model.Visitor{
 		FirstName: "Test",
 		LastName:  "Lead",
@@ -74,6 +83,10 @@ func (s *Service) SendCRMTest(ctx context.Context, agentID uuid.UUID) error {
 		return s.recordCRMOutcome(ctx, tx, message.Recipient, email.GetOutcome(sendErr))
 	})
 	return errors.Join(translateSendError(sendErr), err)
+}
+
+func (s *Service) countTestEmail(ctx context.Context, agent model.Agent) error {
+	return s.countAttempt(ctx, attemptLimit{email: agent.Email, description: "test emails", maxCount: maxTestEmailCount})
 }
 
 // translateSendError reports a permanent refusal to the client. Any other error means an unavailable relay.
