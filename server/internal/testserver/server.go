@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"strconv"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -28,6 +29,8 @@ type Server struct {
 	SMTP        *SMTPServer
 	Environment map[string]string
 	Options     app.Options
+	// Stop shuts the instance down and returns when it has stopped. The end of the test calls it too.
+	Stop func()
 }
 
 // Option changes the environment or the options before the server starts.
@@ -97,11 +100,12 @@ func (s *Server) run(t testing.TB, listener net.Listener) {
 	ctx, cancel := context.WithCancel(context.Background())
 	stopped := make(chan error, 1)
 	go func() { stopped <- s.Run(ctx, listener) }()
-	t.Cleanup(func() {
+	s.Stop = sync.OnceFunc(func() {
 		cancel()
 		assert.NoError(t, <-stopped)
 		assert.NoError(t, s.Close())
 	})
+	t.Cleanup(s.Stop)
 }
 
 func listenOnLoopback(t testing.TB) net.Listener {
