@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net"
 	"net/mail"
 	"net/netip"
 	"net/url"
@@ -67,6 +68,8 @@ func Load(environment map[string]string) (Config, error) {
 		checkURL("REDIS_URL", config.RedisURL, "redis", "rediss"),
 		checkAddress("SUPPORT_EMAIL", config.SupportEmail),
 		checkSecret(config.JWTSecret),
+		checkPoolSize(config.DatabasePoolSize),
+		checkListenAddress(config.ListenAddress),
 		config.checkMail(),
 		config.checkIdentity(),
 	)
@@ -75,6 +78,21 @@ func Load(environment map[string]string) (Config, error) {
 func checkSecret(secret string) error {
 	if len(secret) < minJWTSecretLength {
 		return fmt.Errorf("JWT_SECRET must have at least %d bytes, got %d", minJWTSecretLength, len(secret))
+	}
+	return nil
+}
+
+// checkPoolSize refuses 0, which database/sql reads as unlimited.
+func checkPoolSize(poolSize int) error {
+	if poolSize < 1 {
+		return fmt.Errorf("DATABASE_POOL_SIZE must be at least 1, got %d", poolSize)
+	}
+	return nil
+}
+
+func checkListenAddress(address string) error {
+	if _, _, err := net.SplitHostPort(address); err != nil {
+		return fmt.Errorf("LISTEN_ADDRESS must be HOST:PORT, got %q", address)
 	}
 	return nil
 }

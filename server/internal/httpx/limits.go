@@ -25,7 +25,12 @@ func LimitRequest(maxBytes int64, timeout time.Duration) echo.MiddlewareFunc {
 			if request.ContentLength > maxBytes {
 				return newTooLargeError(maxBytes)
 			}
-			request.Body = http.MaxBytesReader(c.Response(), request.Body, maxBytes)
+			response, err := echo.UnwrapResponse(c.Response())
+			if err != nil {
+				return err
+			}
+			// Only net/http's own writer lets MaxBytesReader answer without waiting for the rest of the body.
+			request.Body = http.MaxBytesReader(response.ResponseWriter, request.Body, maxBytes)
 
 			deadline := time.Now().Add(timeout)
 			controller := http.NewResponseController(c.Response())
