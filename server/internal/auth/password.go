@@ -57,11 +57,11 @@ func (h *PasswordHasher) MatchPassword(hash, password string) bool {
 	return bcrypt.CompareHashAndPassword(comparedHash, []byte(password)) == nil && len(password) <= maxPasswordBytes
 }
 
-// estimateGuesses is zxcvbn with the list of common passwords as its only dictionary. The app's meter
-// has no lists of names and words, so using them here would refuse passwords that the meter accepts.
+// estimateGuesses is zxcvbn, except that a name or an ordinary word counts only as the whole password.
+// The app's meter has no lists of those, so counting them in parts would refuse passwords that it accepts.
 func estimateGuesses(password string) float64 {
 	matches := slices.DeleteFunc(matching.Omnimatch(password, nil), func(candidate *match.Match) bool {
-		return candidate.Pattern == "dictionary" && candidate.DictionaryName != "passwords"
+		return candidate.Pattern == "dictionary" && candidate.DictionaryName != "passwords" && candidate.Token != password
 	})
 	return scoring.MostGuessableMatchSequence(password, matches, false).Guesses
 }
