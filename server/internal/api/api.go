@@ -17,7 +17,6 @@ import (
 
 // Handler implements StrictServerInterface and the operations tagged "handwritten".
 type Handler struct {
-	StrictServerInterface
 	service  *service.Service
 	store    *store.Store
 	now      func() time.Time
