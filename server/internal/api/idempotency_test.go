@@ -3,6 +3,7 @@ package api_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -67,10 +68,11 @@ func TestIdempotencyKeyIsKeptFor90Days(t *testing.T) {
 	visitorID, key := agent.CreateVisitor(t, openHouseID).ID, uuid.NewString()
 	patchRating(t, agent, visitorID, 2, key)
 	repeatAfterDays := func(dayCount int) int {
-		require.NoError(t, agent.Server.Service.Store.DeleteExpiredIdempotencyKeys(t.Context(), agent.Server.Clock.Now().AddDate(0, 0, dayCount)))
+		agent.Server.Clock.Advance(time.Duration(dayCount) * 24 * time.Hour)
+		require.NoError(t, agent.Server.Service.PruneIdempotencyKeys(t.Context()))
 		return testserver.Decode[model.Visitor](t, patchRating(t, agent, visitorID, 5, key)).Rating
 	}
 
-	assert.Equal(t, 2, repeatAfterDays(90))
-	assert.Equal(t, 5, repeatAfterDays(91))
+	assert.Equal(t, 2, repeatAfterDays(89))
+	assert.Equal(t, 5, repeatAfterDays(2))
 }

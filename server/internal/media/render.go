@@ -55,6 +55,8 @@ func (r *renderer) renderSizes(ctx context.Context, source io.ReadSeeker, write 
 	defer r.budget.Release(weight)
 
 	rendition, err := decodeLargeSize(source)
+	// A progressive JPEG takes up to 15 bytes a pixel. Left to the pacer, that garbage would double the peak memory.
+	runtime.GC()
 	if err != nil {
 		return image.Point{}, err
 	}

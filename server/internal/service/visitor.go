@@ -31,7 +31,12 @@ func (s *Service) PatchVisitor(ctx context.Context, agentID, visitorID uuid.UUID
 		if err := tx.UpdateRecord(ctx, &visitor); err != nil {
 			return err
 		}
-		return s.reconcileEndedOpenHouses(ctx, tx, affectedOpenHouseIDs...)
+		for _, openHouseID := range affectedOpenHouseIDs {
+			if _, err := s.reconcileByID(ctx, tx, openHouseID, reconciliation{}); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 	return visitor.Redact(), err
 }
@@ -43,10 +48,11 @@ func (s *Service) DeleteVisitor(ctx context.Context, agentID, visitorID uuid.UUI
 		if err != nil {
 			return err
 		}
-		if err := tx.DeleteVisitor(ctx, visitorID); err != nil {
+		if err := store.DeleteRecord[model.Visitor](ctx, tx, visitorID); err != nil {
 			return err
 		}
-		return s.reconcileEndedOpenHouses(ctx, tx, visitor.OpenHouseID)
+		_, err = s.reconcileByID(ctx, tx, visitor.OpenHouseID, reconciliation{})
+		return err
 	})
 }
 
@@ -67,17 +73,4 @@ func (s *Service) applyVisitorPatch(visitor *model.Visitor, patch payload.Visito
 	if *patch.Consent {
 		visitor.ConsentSource, visitor.ConsentedAt = model.ConsentInPerson, new(s.Now())
 	}
-}
-
-func (s *Service) reconcileEndedOpenHouses(ctx context.Context, tx *store.Transaction, openHouseIDs ...uuid.UUID) error {
-	for _, openHouseID := range openHouseIDs {
-		openHouse, err := store.GetRecord[model.OpenHouse](ctx, tx.Store, tx.Agent.ID, openHouseID)
-		if err == nil && openHouse.EndedAt != nil {
-			err = s.ReconcileFollowUps(ctx, tx, openHouse)
-		}
-		if err != nil {
-			return err
-		}
-	}
-	return nil
 }

@@ -10,9 +10,6 @@ import (
 	"doorbook/server/internal/model"
 )
 
-// idempotencyKeyLifetime equals the time for which a device can stay offline without losing its session.
-const idempotencyKeyLifetime = 90 * 24 * time.Hour
-
 // Transaction is a write to one agent's records. It holds the agent's row lock, and stamps every row
 // that it writes with Agent.SyncVersion.
 type Transaction struct {
@@ -39,10 +36,4 @@ func (tx *Transaction) ClaimIdempotencyKey(ctx context.Context, key uuid.UUID, n
 	result := tx.db.WithContext(ctx).Exec(
 		"INSERT INTO idempotency_keys (agent_id, key, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING", tx.Agent.ID, key, now)
 	return result.RowsAffected == 1, wrapError("claim idempotency key", result.Error)
-}
-
-// DeleteExpiredIdempotencyKeys deletes the keys that are older than idempotencyKeyLifetime.
-func (s *Store) DeleteExpiredIdempotencyKeys(ctx context.Context, now time.Time) error {
-	err := s.db.WithContext(ctx).Exec("DELETE FROM idempotency_keys WHERE created_at < ?", now.Add(-idempotencyKeyLifetime)).Error
-	return wrapError("delete expired idempotency keys", err)
 }

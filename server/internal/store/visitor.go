@@ -37,21 +37,3 @@ func (tx *Transaction) CountOpenHouseVisitors(ctx context.Context, openHouseIDs 
 		Where("agent_id = ? AND open_house_id IN ?", tx.Agent.ID, openHouseIDs).Count(&visitorCount).Error
 	return int(visitorCount), wrapError("count visitors", err)
 }
-
-// DeleteVisitor deletes a visitor and their email messages. A message whose recipient is also another
-// visitor of its open house passes to that visitor, so the address gets no second follow-up.
-func (tx *Transaction) DeleteVisitor(ctx context.Context, visitorID uuid.UUID) error {
-	if err := DeleteRecord[model.Visitor](ctx, tx, visitorID); err != nil {
-		return err
-	}
-	err := tx.db.WithContext(ctx).Exec(`
-		UPDATE email_messages SET visitor_id = visitors.id, sync_version = ?
-		FROM visitors
-		WHERE email_messages.agent_id = ? AND email_messages.visitor_id = ?
-			AND visitors.open_house_id = email_messages.open_house_id AND visitors.email = email_messages.recipient`,
-		tx.Agent.SyncVersion, tx.Agent.ID, visitorID).Error
-	if err != nil {
-		return wrapError("reassign email messages", err)
-	}
-	return deleteRecords[model.EmailMessage](ctx, tx, "visitor_id = ?", visitorID)
-}

@@ -86,6 +86,7 @@ func reserveRedisNamespace(t testing.TB, redisURL, namespace string) {
 			assert.NoError(t, client.Del(ctx, keys.Val()).Err())
 		}
 		assert.NoError(t, keys.Err())
+		assert.NoError(t, client.SRem(ctx, "asynq:queues", namespace+":deliveries").Err())
 		assert.NoError(t, client.Close())
 	})
 }
