@@ -32,18 +32,14 @@ func groupPeople(visitors, earlierVisitors []Visitor) []*person {
 	}
 
 	var people []*person
-	peopleByKey := map[personKey]*person{}
+	aliases, peopleByKey := linkPersonKeys(visitors), map[personKey]*person{}
 	for _, visitor := range visitors {
 		keys := listPersonKeys(visitor)
-		var match *person
-		if index := slices.IndexFunc(keys, func(key personKey) bool { return peopleByKey[key] != nil }); index >= 0 {
-			match = peopleByKey[keys[index]]
-		} else {
+		rootKey := aliases.findRoot(keys[0])
+		match := peopleByKey[rootKey]
+		if match == nil {
 			match = &person{arrivedAt: visitor.CreatedAt, answers: Answers{}}
-			people = append(people, match)
-		}
-		for _, key := range keys {
-			peopleByKey[key] = match
+			people, peopleByKey[rootKey] = append(people, match), match
 		}
 		if !visitor.IsLocked {
 			match.isReturning = match.isReturning || slices.ContainsFunc(keys, func(key personKey) bool { return earlierKeys[key] })
@@ -52,6 +48,30 @@ func groupPeople(visitors, earlierVisitors []Visitor) []*person {
 		}
 	}
 	return people
+}
+
+// personAliases is a disjoint-set forest: it maps a key to another key of the same person.
+type personAliases map[personKey]personKey
+
+// linkPersonKeys joins the email and the phone number of each sign-in that has both.
+func linkPersonKeys(visitors []Visitor) personAliases {
+	aliases := personAliases{}
+	for _, visitor := range visitors {
+		keys := listPersonKeys(visitor)
+		if first, last := aliases.findRoot(keys[0]), aliases.findRoot(keys[len(keys)-1]); first != last {
+			aliases[last] = first
+		}
+	}
+	return aliases
+}
+
+func (a personAliases) findRoot(key personKey) personKey {
+	parent, exists := a[key]
+	if !exists {
+		return key
+	}
+	a[key] = a.findRoot(parent)
+	return a[key]
 }
 
 // listPersonKeys uses the last name for a visitor who has neither an email nor a phone number.

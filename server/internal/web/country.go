@@ -69,8 +69,10 @@ func convertPhoneMetadata(metadata *phonenumbers.PhoneMetadata) phoneFormats {
 	result := phoneFormats{NationalPrefix: metadata.GetNationalPrefix(), Formats: []numberFormat{}}
 	internationalFormats := metadata.GetIntlNumberFormat()
 	for _, format := range metadata.GetNumberFormat() {
-		hasSamePattern := func(other *phonenumbers.NumberFormat) bool { return other.GetPattern() == format.GetPattern() }
-		if len(internationalFormats) > 0 && !slices.ContainsFunc(internationalFormats, hasSamePattern) {
+		isCounterpart := func(other *phonenumbers.NumberFormat) bool {
+			return other.GetPattern() == format.GetPattern() && slices.Equal(other.GetLeadingDigitsPattern(), format.GetLeadingDigitsPattern())
+		}
+		if len(internationalFormats) > 0 && !slices.ContainsFunc(internationalFormats, isCounterpart) {
 			continue
 		}
 		converted := numberFormat{Pattern: format.GetPattern(), Template: format.GetFormat(), PrefixRule: format.GetNationalPrefixFormattingRule()}

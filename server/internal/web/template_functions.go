@@ -10,18 +10,18 @@ import (
 )
 
 var templateFunctions = template.FuncMap{
-	"formatCount":     model.FormatCount,
-	"formatDecimal":   model.FormatDecimal,
-	"formatPhone":     model.FormatPhone,
-	"formatPrice":     model.FormatPrice,
-	"formatDay":       formatDay,
-	"formatHours":     formatHours,
-	"formatStart":     formatStart,
-	"buildSourceSet":  buildSourceSet,
-	"escapeMailbox":   url.PathEscape,
-	"renderIcon":      renderIcon,
-	"scaleCount":      scaleCount,
-	"convertToNumber": func(index int) int { return index + 1 },
+	"formatCount":    model.FormatCount,
+	"formatDecimal":  model.FormatDecimal,
+	"formatPhone":    model.FormatPhone,
+	"formatPrice":    model.FormatPrice,
+	"formatDay":      formatDay,
+	"formatHours":    formatHours,
+	"formatStart":    formatStart,
+	"buildSourceSet": buildSourceSet,
+	"escapeMailbox":  url.PathEscape,
+	"renderIcon":     renderIcon,
+	"scaleCount":     scaleCount,
+	"getPosition":    func(index int) int { return index + 1 },
 }
 
 // renderIcon returns assets/icons/<name>.svg.

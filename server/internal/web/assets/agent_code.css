@@ -1,7 +1,7 @@
 .home-link {
   display: flex;
   align-items: center;
-  gap: 12px;
+  gap: clamp(8px, 3vw, 14px);
   padding: 10px;
   transition: transform 0.12s;
 }
@@ -17,7 +17,7 @@
 }
 
 .home-link h2 {
-  font-size: 1.125rem;
+  font-size: clamp(1rem, 4.6vw, 1.125rem);
 }
 
 .home-link > .icon {

@@ -12,9 +12,11 @@
 }
 
 .phone select {
-  width: 100%;
+  width: calc(100% - 20px);
+  margin: 0 10px;
+  padding: 0;
   border-bottom: 1px solid var(--outline);
-  border-radius: 16px 16px 0 0;
+  border-radius: 0;
   background: var(--input);
 }
 

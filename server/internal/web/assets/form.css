@@ -33,7 +33,6 @@
 
 .hint {
   display: inline-block;
-  margin-left: 4px;
   color: var(--text-secondary);
   font-size: 0.8125rem;
   font-weight: 400;
@@ -135,12 +134,12 @@ textarea {
   gap: 8px;
   height: 100%;
   min-height: 48px;
-  padding: 8px 12px;
+  padding: 8px 10px;
   border: 1px solid var(--outline);
   border-radius: 24px;
   color: var(--text-secondary);
   font-size: 0.9375rem;
-  font-weight: 700;
+  font-weight: 600;
   text-align: center;
 }
 
@@ -176,7 +175,25 @@ textarea {
   flex: none;
   width: 24px;
   height: 24px;
-  accent-color: var(--primary);
+  border: 2px solid var(--placeholder);
+  border-radius: 8px;
+  appearance: none;
+}
+
+.consent :checked {
+  border-color: var(--primary);
+  background: var(--primary);
+}
+
+.consent :checked::after {
+  content: '';
+  display: block;
+  width: 5px;
+  height: 10px;
+  margin: 2px auto;
+  border: solid var(--on-primary);
+  border-width: 0 2px 2px 0;
+  transform: rotate(45deg);
 }
 
 .button[aria-disabled='true'] {

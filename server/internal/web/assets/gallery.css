@@ -29,6 +29,12 @@
   background: var(--surface-muted);
 }
 
+/* A wide frame would crop most of a portrait photo. */
+.gallery .portrait img {
+  object-fit: contain;
+  background: var(--brand);
+}
+
 .photo-counter {
   position: absolute;
   right: 14px;
@@ -148,6 +154,9 @@ html:has(.viewer[open]) {
   }
   .gallery .track a {
     min-height: 0;
+  }
+  .gallery .portrait:not(:only-child) img {
+    object-fit: cover;
   }
   .gallery .track a:hover {
     filter: brightness(0.92);

@@ -16,11 +16,11 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 0 12px;
+  gap: 4px 12px;
 }
 
 .price {
-  font-size: 2rem;
+  font-size: clamp(1.625rem, 8.2vw, 2rem);
   font-weight: 800;
   letter-spacing: -0.02em;
   line-height: 1.2;
@@ -31,7 +31,7 @@
 }
 
 .property h1 {
-  margin-top: 2px;
+  margin-top: 4px;
   font-size: 1.125rem;
   font-weight: 700;
   letter-spacing: 0;

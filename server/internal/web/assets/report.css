@@ -25,13 +25,9 @@
   color: var(--text-secondary);
 }
 
-.hours {
-  display: inline-block;
-}
-
 .totals {
   padding: 20px;
-  background: radial-gradient(circle at 100% 90%, #ffffff12 130px, #0000 131px), var(--brand);
+  background: radial-gradient(circle at 100% 90%, #ffffff0f 100px, #0000 101px), var(--brand);
   color: #ffffffe0;
 }
 
@@ -44,6 +40,10 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
   gap: 12px;
+}
+
+.charts > :last-child:nth-child(odd) {
+  grid-column: 1 / -1;
 }
 
 .chart {
@@ -66,7 +66,7 @@
 
 .bars {
   display: grid;
-  grid-template-columns: 1fr 42% minmax(1.5em, auto);
+  grid-template-columns: 1fr 38% minmax(1.5em, auto);
   align-items: center;
   gap: 12px;
   font-size: 0.9375rem;

@@ -26,7 +26,7 @@
 {{/* Takes an openHousePage. */}}
 {{define "hero"}}
 <header class="hero">
-  {{with .Listing.Cover}}<img src="{{.URLPath "medium"}}" srcset="{{buildSourceSet .}}" sizes="(min-width: 840px) 130vh, min(100vw, 330px)" alt="" decoding="async">
+  {{with .Listing.Cover}}<picture><source media="(min-width: 840px)" srcset="{{.URLPath "large"}}"><img src="{{.URLPath "medium"}}" alt="" decoding="async"></picture>
   {{else}}{{renderIcon "home"}}{{end}}
   <div class="hero-text">
     <p class="eyebrow">Open house · {{.Timing}}</p>

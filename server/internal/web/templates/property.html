@@ -22,9 +22,9 @@
   <div class="gallery-frame">
     <div class="track">
       {{range $index, $photo := .Photos}}
-      <a href="{{.URLPath "large"}}"><img src="{{.URLPath "medium"}}" srcset="{{buildSourceSet .}}"
+      <a href="{{.URLPath "large"}}"{{if gt .Height .Width}} class="portrait"{{end}}><img src="{{.URLPath "medium"}}" srcset="{{buildSourceSet .}}"
         {{- if eq $index 0}} sizes="(min-width: 1120px) 1120px, 100vw" fetchpriority="high"{{else}} sizes="(min-width: 840px) 380px, 100vw" loading="lazy"{{end}}
-        width="{{.Width}}" height="{{.Height}}" alt="Photo {{convertToNumber $index}} of {{$photoCount}}"></a>
+        width="{{.Width}}" height="{{.Height}}" alt="Photo {{getPosition $index}} of {{$photoCount}}"></a>
       {{end}}
     </div>
     {{if gt $photoCount 1}}
@@ -34,7 +34,7 @@
   {{if gt $photoCount 1}}
   <div class="thumbnails">
     {{range $index, $photo := .Photos}}{{if $index}}
-    <a href="{{.URLPath "large"}}"><img src="{{.URLPath "thumbnail"}}" loading="lazy" width="{{.Width}}" height="{{.Height}}" alt="Open photo {{convertToNumber $index}}"></a>
+    <a href="{{.URLPath "large"}}"><img src="{{.URLPath "thumbnail"}}" loading="lazy" width="{{.Width}}" height="{{.Height}}" alt="Open photo {{getPosition $index}}"></a>
     {{end}}{{end}}
   </div>
   {{end}}
@@ -43,7 +43,7 @@
   <form method="dialog"><button class="icon-button viewer-close" aria-label="Close">{{renderIcon "close"}}</button></form>
   <div class="track" tabindex="0" role="group" aria-label="Full-size photos">
     {{range $index, $photo := .Photos}}
-    <img src="{{.URLPath "large"}}" srcset="{{buildSourceSet .}}" sizes="100vw" loading="lazy" alt="Photo {{convertToNumber $index}} of {{$photoCount}}">
+    <img src="{{.URLPath "large"}}" srcset="{{buildSourceSet .}}" sizes="100vw" loading="lazy" alt="Photo {{getPosition $index}} of {{$photoCount}}">
     {{end}}
   </div>
   {{if gt $photoCount 1}}

@@ -26,7 +26,7 @@
       <p class="eyebrow">Open house report</p>
       <h1>{{.Listing.Street}}</h1>
       {{with .Listing.Locality}}<p class="secondary">{{.}}</p>{{end}}
-      <p class="secondary">{{formatStart .OpenHouse "Monday, January 2, 2006"}} · <span class="hours">{{formatHours .OpenHouse}}</span></p>
+      <p class="secondary">{{formatStart .OpenHouse "Monday, January 2, 2006"}}<br>{{formatHours .OpenHouse}}</p>
       {{if eq .OpenHouse.Status "live"}}<p class="badge success">Still in progress</p>{{end}}
     </div>
   </header>

@@ -5,7 +5,9 @@
 {{define "error"}}<p class="error" id="{{.Name}}-error">{{.Error}}</p>{{end}}
 
 {{/* These take a questionField. */}}
-{{define "questionLabel"}}{{.Question.Label}}{{if .Question.Required}} <span class="hint">Required</span>{{end}}{{end}}
+{{define "questionLabel"}}{{.Question.Label}}
+{{- if eq .Question.Type "multi"}} <span class="hint">{{if .Question.Required}}Required · {{end}}Choose all that apply</span>
+{{- else if .Question.Required}} <span class="hint">Required</span>{{end}}{{end}}
 {{define "question"}}
 {{if eq .Question.Type "text"}}
 <div class="field">
@@ -16,7 +18,7 @@
 {{else}}
 {{$field := .}}{{$isMulti := eq .Question.Type "multi"}}
 <fieldset class="field" aria-describedby="{{.Name}}-error">
-  <legend class="question">{{template "questionLabel" .}}{{if $isMulti}} <span class="hint">Choose all that apply</span>{{end}}</legend>
+  <legend class="question">{{template "questionLabel" .}}</legend>
   <div class="choices">
     {{range $index, $choice := .Choices}}
     <label class="choice"><input type="{{if $isMulti}}checkbox{{else}}radio{{end}}" name="{{$field.Name}}" value="{{.Value}}"
