@@ -45,6 +45,7 @@ func TestDeleteAccountLeavesNothingButADeletionMarker(t *testing.T) {
 	server := startIdentityServer(t, withFakePurchaseVerifier)
 	createPopulatedAgent(t, server)
 	expectedRowCounts, expectedMediaCount := countRowsByTable(t, server.Server), len(server.ListMediaEntries(t))
+	require.Positive(t, expectedRowCounts["email_messages"])
 	expectedRowCounts["deleted_accounts"] = 1
 	agent := createPopulatedAgent(t, server)
 

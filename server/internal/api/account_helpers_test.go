@@ -3,7 +3,6 @@ package api_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
@@ -70,15 +69,4 @@ func countRowsByTable(t *testing.T, server *testserver.Server) map[string]int {
 		rowCounts[tableName] = rowCount
 	}
 	return rowCounts
-}
-
-// openEventStream times out before the first heartbeat, at which a revoked session's stream would close by itself.
-func openEventStream(t *testing.T, agent *testserver.Agent, path string) *http.Response {
-	t.Helper()
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, agent.Server.URL+path, nil)
-	require.NoError(t, err)
-	request.Header.Set("Authorization", "Bearer "+agent.IssueAccessToken(t))
-	stream, err := (&http.Client{Timeout: 19 * time.Second}).Do(request)
-	require.NoError(t, err)
-	return stream
 }

@@ -80,7 +80,7 @@ func buildAuthorizationCases(t *testing.T, server identityServer, owner *testser
 		"verifyPurchase":      {body: purchase, expectedStatus: http.StatusConflict},
 		"listReceipts":        {expectedStatus: http.StatusOK},
 		"getSyncPage":         {expectedStatus: http.StatusOK},
-		"streamChanges":       {expectedStatus: http.StatusOK},
+		"streamChanges":       {}, // The response does not end, so the test checks its first event.
 
 		"putListing":          notFound(listingID, testserver.JSON{"address": "1 Elm Street"}),
 		"patchListing":        notFound(listingID, testserver.JSON{"status": "sold"}),
@@ -108,17 +108,6 @@ func buildAuthorizationCases(t *testing.T, server identityServer, owner *testser
 	}
 }
 
-// readFirstEvent returns the status and the first bytes of a response that does not end.
-func readFirstEvent(t *testing.T, agent *testserver.Agent, path string) testserver.Response {
-	t.Helper()
-	stream := openEventStream(t, agent, path)
-	defer func() { assert.NoError(t, stream.Body.Close()) }()
-	event := make([]byte, 1024)
-	byteCount, err := stream.Body.Read(event)
-	require.NoError(t, err)
-	return testserver.Response{Status: stream.StatusCode, Body: event[:byteCount]}
-}
-
 func TestEveryAuthenticatedOperationProtectsTheOwner(t *testing.T) {
 	t.Parallel()
 	server := startIdentityServer(t, withFakePurchaseVerifier)
@@ -137,12 +126,13 @@ func TestEveryAuthenticatedOperationProtectsTheOwner(t *testing.T) {
 			testserver.RequireError(t, server.Request(t, route.method, path, testCase.body, testCase.headers...), http.StatusUnauthorized, "unauthenticated")
 		})
 		t.Run(operationID+" with another agent's token", func(t *testing.T) {
-			var response testserver.Response
 			if operationID == "streamChanges" {
-				response = readFirstEvent(t, otherAgent, path)
-			} else {
-				response = otherAgent.Request(t, route.method, path, testCase.body, testCase.headers...)
+				position, _ := otherAgent.OpenStream(t, server.Server).ReadEvent(t)
+				assert.Equal(t, otherAgent.Sync(t, "").Agent.SyncVersion, position.SyncVersion)
+				return
 			}
+
+			response := otherAgent.Request(t, route.method, path, testCase.body, testCase.headers...)
 
 			assert.Equal(t, testCase.expectedStatus, response.Status, "body: %s", response.Body)
 			for _, value := range ownerValues {

@@ -2,6 +2,7 @@
 package auth
 
 import (
+	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
 	"fmt"
@@ -69,6 +70,14 @@ func HashToken(token string) string {
 // GenerateRefreshToken returns a random token that names its agent, who is then known even without a session row.
 func GenerateRefreshToken(agentID uuid.UUID) string {
 	return agentID.String() + "." + model.GenerateToken()
+}
+
+// DeriveRefreshToken returns the successor of usedToken. It is the same for every repeat, so a delayed
+// request cannot replace the successor that the device received from its retry.
+func (i *TokenIssuer) DeriveRefreshToken(agentID uuid.UUID, usedToken string) string {
+	digest := hmac.New(sha256.New, i.secret)
+	digest.Write([]byte("refresh token successor:" + usedToken))
+	return agentID.String() + "." + hex.EncodeToString(digest.Sum(nil))
 }
 
 // ParseRefreshToken returns the agent that token names. Only a session row proves that token is valid.

@@ -75,9 +75,5 @@ func (n Notice) Send(ctx context.Context, sender *Sender, recipient string) erro
 		return fmt.Errorf("render notice: %w", err)
 	}
 	paragraphs := slices.DeleteFunc([]string{n.Text, n.ButtonURL, n.Code, n.Footnote}, func(text string) bool { return text == "" })
-	if err := sender.SendNotice(ctx, recipient, n.Subject, strings.Join(paragraphs, "\n\n")+"\n", html.String()); err != nil {
-		// The relay's reply can quote the address, and callers log this error.
-		return fmt.Errorf("send notice: %s", strings.ReplaceAll(err.Error(), recipient, "[recipient]"))
-	}
-	return nil
+	return sender.SendNotice(ctx, recipient, n.Subject, strings.Join(paragraphs, "\n\n")+"\n", html.String())
 }

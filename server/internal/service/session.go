@@ -53,7 +53,7 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (payl
 	if err != nil {
 		return payload.Session{}, model.ErrUnauthenticated
 	}
-	newToken, now := auth.GenerateRefreshToken(agentID), s.Now()
+	newToken, now := s.Tokens.DeriveRefreshToken(agentID, refreshToken), s.Now()
 	session, err := s.Store.RotateSession(ctx, auth.HashToken(refreshToken), auth.HashToken(newToken), now, now.Add(auth.RefreshTokenLifetime))
 	if errors.Is(err, model.ErrNotFound) {
 		return payload.Session{}, s.explainMissingSession(ctx, agentID)
