@@ -82,8 +82,8 @@ func reserveRedisNamespace(t testing.TB, redisURL, namespace string) {
 
 	t.Cleanup(func() {
 		keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
-		for keys.Next(ctx) {
-			assert.NoError(t, client.Del(ctx, keys.Val()).Err())
+		for key := range keys.Vals(ctx) {
+			assert.NoError(t, client.Del(ctx, key).Err())
 		}
 		assert.NoError(t, keys.Err())
 		assert.NoError(t, client.SRem(ctx, "asynq:queues", namespace+":deliveries").Err())
