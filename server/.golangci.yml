@@ -1,6 +1,20 @@
 version: '2'
 linters:
-  enable: [bodyclose, depguard, errorlint, gocritic, misspell, noctx, revive, testifylint, thelper, unconvert, unparam, usetesting]
+  enable:
+    [
+      bodyclose,
+      depguard,
+      errorlint,
+      gocritic,
+      misspell,
+      noctx,
+      revive,
+      testifylint,
+      thelper,
+      unconvert,
+      unparam,
+      usetesting,
+    ]
   settings:
     misspell:
       ignore-rules: [cancelled, cancelling]
@@ -19,7 +33,8 @@ linters:
             - { pkg: gorm.io, desc: only store runs queries }
             - { pkg: github.com/jackc/pgx, desc: only store runs queries }
         transport:
-          files: ['**/internal/**', '!**/api/**', '!**/web/**', '!**/httpx/**', '!**/app/**', '!**/testserver/**', '!$test']
+          files:
+            ['**/internal/**', '!**/api/**', '!**/web/**', '!**/httpx/**', '!**/app/**', '!**/testserver/**', '!$test']
           deny:
             - { pkg: github.com/labstack, desc: only the HTTP layer imports Echo }
             - { pkg: doorbook/server/internal/api, desc: imports run one way }

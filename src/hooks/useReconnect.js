@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useRuntime } from './useRuntime';
+
+/** Resumes syncing at once after a network change or a return to the foreground. */
+export default function useReconnect() {
+  const { services, sync } = useRuntime();
+
+  useEffect(() => {
+    const unsubscribe = services.network.subscribe((isConnected) =>
+      isConnected ? sync.getEngine()?.reconnect() : sync.getEngine()?.setOnline(false),
+    );
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && sync.getEngine()?.reconnect(),
+    );
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
+  }, [services, sync]);
+}

@@ -1,0 +1,20 @@
+/** Returns a Map, by id, of every question that an answer can refer to. Active questions come first. */
+export function indexQuestions(questionSets, archivedQuestions) {
+  const questions = new Map();
+  questionSets.forEach((set) => set.questions.forEach((question) => questions.set(question.id, question)));
+  archivedQuestions.forEach((question, id) => questions.has(id) || questions.set(id, question));
+  return questions;
+}
+
+export function formatAnswer(answer) {
+  if (typeof answer === 'boolean') return answer ? 'Yes' : 'No';
+  return Array.isArray(answer) ? answer.join(', ') : answer;
+}
+
+/** Returns the visitor's answer to "Are you working with an agent?": true, false or undefined. */
+export function getHasBuyerAgent(visitor, questions) {
+  for (const questionId in visitor.answers) {
+    if (questions.get(questionId)?.semanticType === 'has_buyer_agent') return visitor.answers[questionId];
+  }
+  return undefined;
+}

@@ -1,0 +1,17 @@
+/** Returns the entries of `source` that are named in `fields` and are not undefined. */
+export function pickFields(source, fields) {
+  return Object.fromEntries(
+    fields.filter((field) => source[field] !== undefined).map((field) => [field, source[field]]),
+  );
+}
+
+/** Returns a Map from each key to its items, in their original order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

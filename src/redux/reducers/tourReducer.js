@@ -1,0 +1,15 @@
+import { TOUR_FINISHED, TOUR_STARTED } from '../types/tourTypes';
+
+// The tour is active from installation until it is finished or skipped.
+const INITIAL_STATE = { isActive: true };
+
+export default function tourReducer(state = INITIAL_STATE, action) {
+  switch (action.type) {
+    case TOUR_STARTED:
+      return { isActive: true };
+    case TOUR_FINISHED:
+      return { isActive: false };
+    default:
+      return state;
+  }
+}

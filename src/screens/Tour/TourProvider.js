@@ -1,0 +1,3 @@
+export default function TourProvider({ children }) {
+  return children;
+}

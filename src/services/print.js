@@ -1,0 +1,5 @@
+import { printAsync } from 'expo-print';
+
+export default {
+  printHtml: (html) => printAsync({ html }),
+};
