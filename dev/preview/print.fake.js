@@ -1,0 +1,6 @@
+export default {
+  /** Opens the document in a new tab. */
+  async printHtml(html) {
+    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  },
+};

@@ -1,0 +1,4 @@
+export default {
+  openSettings: async () => console.info('On a phone, this opens the system settings.'),
+  openUrl: async (url) => void window.open(url),
+};
