@@ -196,9 +196,9 @@
 .figures {
   display: flex;
   flex-wrap: wrap;
-  gap: 12px clamp(20px, 7vw, 56px);
+  gap: 12px clamp(14px, 20vw - 50px, 56px);
   color: var(--text-secondary);
-  font-size: 0.875rem;
+  font-size: clamp(0.8125rem, 3.8vw, 0.875rem);
 }
 
 .figures b {

@@ -20,6 +20,13 @@
   background: var(--input);
 }
 
+/* Hiding the select before the script does saves laying out its options, and a layout shift. */
+@media (scripting: enabled) {
+  .phone select {
+    display: none;
+  }
+}
+
 .phone button {
   display: flex;
   align-items: center;

@@ -18,28 +18,27 @@ function findDigitEnd(text, digitCount) {
   return text.match(`^(\\D*\\d){0,${digitCount}}`)[0].length;
 }
 
-// Pads an incomplete number until it fits the format's pattern. Returns '' when it cannot fit.
-function applyFormat({ leadingDigits, pattern, template, prefixRule }, prefix, number) {
-  if (!number.match(`^(?:${leadingDigits})`)) return '';
+// Returns the number with and without the format's prefix rule, padded until it fits the pattern.
+function listCandidates({ leadingDigits, pattern, template, prefixRule }, prefix, number) {
+  if (!number.match(`^(?:${leadingDigits})`)) return [];
   const fullPattern = new RegExp(`^${pattern}$`);
+  const prefixedTemplate = template.replace(/\$\d/, (group) => (prefixRule || '$1').replace('$1', () => group));
   for (let padded = number; padded.length <= MAX_DIGIT_COUNT; padded += '0') {
-    if (!fullPattern.test(padded)) continue;
-    if (prefix && prefixRule.includes(prefix)) {
-      return padded.replace(
-        fullPattern,
-        template.replace(/\$\d/, (group) => prefixRule.replace('$1', () => group)),
-      );
+    if (fullPattern.test(padded)) {
+      return [
+        padded.replace(fullPattern, prefixedTemplate),
+        `${prefix} ${padded.replace(fullPattern, template)}`.trim(),
+      ];
     }
-    return `${prefix} ${padded.replace(fullPattern, template)}`.trim();
   }
-  return '';
+  return [];
 }
 
 function formatDigits(digits, { nationalPrefix, formats }) {
-  const prefix = digits.startsWith(nationalPrefix) ? nationalPrefix : '';
   if (digits.length < MIN_DIGIT_COUNT) return digits;
+  const prefix = digits.startsWith(nationalPrefix) ? nationalPrefix : '';
   const formatted = formats
-    .map((format) => applyFormat(format, prefix, digits.slice(prefix.length)))
+    .flatMap((format) => listCandidates(format, prefix, digits.slice(prefix.length)))
     .find((text) => extractDigits(text).startsWith(digits));
   return formatted?.slice(0, findDigitEnd(formatted, digits.length)) ?? digits;
 }

@@ -26,7 +26,7 @@
 }
 
 .totals {
-  padding: 20px;
+  padding: 20px 16px;
   background: radial-gradient(circle at 100% 90%, #ffffff0f 100px, #0000 101px), var(--brand);
   color: #ffffffe0;
 }
@@ -114,6 +114,9 @@
   }
   .report .card {
     padding: 24px;
+  }
+  .bars {
+    grid-template-columns: 1fr 50% minmax(1.5em, auto);
   }
   .report-header {
     gap: 20px;
