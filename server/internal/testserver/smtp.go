@@ -57,10 +57,17 @@ func (s *SMTPServer) ListMessages() []Message {
 	return slices.Clone(s.messages)
 }
 
+// CountMessages returns the number of accepted messages.
+func (s *SMTPServer) CountMessages() int {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return len(s.messages)
+}
+
 // WaitForMessages returns the accepted messages once there are at least messageCount.
 func (s *SMTPServer) WaitForMessages(t testing.TB, messageCount int) []Message {
 	t.Helper()
-	WaitUntil(t, func() bool { return len(s.ListMessages()) >= messageCount })
+	WaitUntil(t, func() bool { return s.CountMessages() >= messageCount })
 	return s.ListMessages()
 }
 
