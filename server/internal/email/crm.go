@@ -50,7 +50,10 @@ func (l CRMLead) Render() (Message, error) {
 	}
 	view.Notes = strings.Join(view.Details, " | ")
 	message := Message{SenderName: productName, Recipient: l.Agent.CRMEmail, Subject: "New open house lead: " + view.Name}
-	return renderTemplates(message, "crm_lead", view)
+	message, err := renderTemplates(message, "crm_lead", view)
+	// A parser that decodes no entities would corrupt phone numbers and plus addresses.
+	message.HTML = strings.ReplaceAll(message.HTML, "&#43;", "+")
+	return message, err
 }
 
 func (l CRMLead) listDetails() []string {

@@ -1,6 +1,10 @@
 package model
 
-import "github.com/google/uuid"
+import (
+	"slices"
+
+	"github.com/google/uuid"
+)
 
 // FollowUpState is what is stored about the follow-ups of an open house, or about one address in it.
 type FollowUpState struct {
@@ -25,34 +29,26 @@ type FollowUpChanges struct {
 
 // DeriveChanges compares state with the rules. isRequested makes every unsent message in state due now.
 func (r FollowUpRules) DeriveChanges(state FollowUpState, isRequested bool) FollowUpChanges {
-	visitorsByID := map[uuid.UUID]Visitor{}
-	firstVisitors, eligibleVisitors := map[string]Visitor{}, map[string]Visitor{}
-	for _, visitor := range state.Visitors {
-		visitorsByID[visitor.ID] = visitor
-		if _, exists := firstVisitors[visitor.Email]; !exists && !visitor.IsLocked {
-			firstVisitors[visitor.Email] = visitor
-		}
-		if _, exists := eligibleVisitors[visitor.Email]; !exists && r.IsEligible(visitor) {
-			eligibleVisitors[visitor.Email] = visitor
-		}
-	}
+	addressesByVisitor, firstVisitors, eligibleVisitors := r.indexVisitors(state.Visitors)
 
 	var changes FollowUpChanges
-	dispatchedVisitorIDs := map[uuid.UUID]bool{}
+	unsentMessages := map[string]EmailMessage{}
+	// wasEmailed tells, for a visitor whose message has left the queue, whether a follow-up went to them.
+	wasEmailed := map[uuid.UUID]bool{}
 	for _, message := range state.Messages {
-		visitor, isEligible := eligibleVisitors[message.Recipient]
-		delete(eligibleVisitors, message.Recipient)
-		isInFlight := state.InFlightIDs[message.ID]
+		_, isEligible := eligibleVisitors[message.Recipient]
 		isRetry := isRequested && isEligible && message.Status == EmailFailed
 		switch {
-		case isInFlight || (message.Status != EmailQueued && !isRetry):
-			dispatchedVisitorIDs[message.VisitorID] = true
-			if visitorsByID[message.VisitorID].Email != message.Recipient {
+		case state.InFlightIDs[message.ID] || (message.Status != EmailQueued && !isRetry):
+			delete(eligibleVisitors, message.Recipient)
+			wasEmailed[message.VisitorID] = true
+			if addressesByVisitor[message.VisitorID] != message.Recipient {
 				changes.detach(message, firstVisitors)
 			}
 		case isEligible:
-			changes.schedule(r, message, visitor, isRequested)
+			unsentMessages[message.Recipient] = message
 		default:
+			wasEmailed[message.VisitorID] = wasEmailed[message.VisitorID] || message.IsCorrection
 			changes.DeletedIDs = append(changes.DeletedIDs, message.ID)
 		}
 	}
@@ -61,26 +57,43 @@ func (r FollowUpRules) DeriveChanges(state FollowUpState, isRequested bool) Foll
 		if state.ErasedKeys[GetFollowUpKey(r.OpenHouse.ID, recipient)] {
 			continue
 		}
-		changes.schedule(r, EmailMessage{
-			Record:       Record{ID: uuid.New()},
-			OpenHouseID:  r.OpenHouse.ID,
-			Recipient:    recipient,
-			IsCorrection: dispatchedVisitorIDs[visitor.ID],
-		}, visitor, isRequested)
+		stored, exists := unsentMessages[recipient]
+		message := stored
+		if !exists {
+			message = EmailMessage{Record: Record{ID: uuid.New()}, OpenHouseID: r.OpenHouse.ID, Recipient: recipient}
+		}
+		// A stored message can lose the mark, when the attempt to the previous address sent nothing.
+		if isCorrection, isKnown := wasEmailed[visitor.ID]; isKnown && (!exists || !isCorrection) {
+			message.IsCorrection = isCorrection
+		}
+		if isRequested {
+			message.RequestedAt = &r.Now
+		}
+		message.Status = EmailQueued
+		if message = r.Schedule(message, visitor); isRequested || !hasSameSchedule(message, stored) {
+			changes.Scheduled = append(changes.Scheduled, message)
+		}
 	}
 	return changes
 }
 
-func (c *FollowUpChanges) schedule(rules FollowUpRules, stored EmailMessage, visitor Visitor, isRequested bool) {
-	message := stored
-	message.Status = EmailQueued
-	if isRequested {
-		message.RequestedAt = &rules.Now
+// indexVisitors maps each visitor to their address, and each address to its first unlocked and first eligible visitor.
+func (r FollowUpRules) indexVisitors(visitors []Visitor) (addresses map[uuid.UUID]string, first, eligible map[string]Visitor) {
+	addresses, first, eligible = map[uuid.UUID]string{}, map[string]Visitor{}, map[string]Visitor{}
+	for _, visitor := range slices.Backward(visitors) {
+		addresses[visitor.ID] = visitor.Email
+		if !visitor.IsLocked {
+			first[visitor.Email] = visitor
+		}
+		if r.IsEligible(visitor) {
+			eligible[visitor.Email] = visitor
+		}
 	}
-	message = rules.Schedule(message, visitor)
-	if isRequested || message.VisitorID != stored.VisitorID || message.IsHeld != stored.IsHeld || !message.DueAt.Equal(stored.DueAt) {
-		c.Scheduled = append(c.Scheduled, message)
-	}
+	return addresses, first, eligible
+}
+
+func hasSameSchedule(a, b EmailMessage) bool {
+	return a.VisitorID == b.VisitorID && a.IsHeld == b.IsHeld && a.IsCorrection == b.IsCorrection && a.DueAt.Equal(b.DueAt)
 }
 
 // detach handles a dispatched message whose visitor was corrected, moved or deleted. It passes to another

@@ -111,7 +111,7 @@ func (tx *Transaction) upsertEmailMessages(ctx context.Context, messages []model
 	}
 	err := tx.db.WithContext(ctx).Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "id"}},
-		DoUpdates: clause.AssignmentColumns([]string{"visitor_id", "status", "due_at", "is_held", "requested_at", "sync_version"}),
+		DoUpdates: clause.AssignmentColumns([]string{"visitor_id", "status", "due_at", "is_held", "is_correction", "requested_at", "sync_version"}),
 	}).Create(&messages).Error
 	return wrapError("upsert email messages", err)
 }
