@@ -5,11 +5,10 @@ const path = require('node:path');
 const serveStatic = require('serve-static');
 
 const { requirePrerequisites } = require('../../dev/stack/prerequisites');
-const { ROOT_DIRECTORY } = require('../../dev/stack/settings');
+const { EXPO_BINARY, ROOT_DIRECTORY } = require('../../dev/stack/settings');
 const { startTestStack } = require('../../dev/stack/testStack');
 
 const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
-const EXPO_BINARY = path.join(ROOT_DIRECTORY, 'node_modules', '.bin', 'expo');
 
 function exportPreview() {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
