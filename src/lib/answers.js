@@ -18,3 +18,24 @@ export function getHasBuyerAgent(visitor, questions) {
   }
   return undefined;
 }
+
+/** Returns the visitor's answer to the first single-choice question, which the lead list shows. */
+export function getFirstChoice(visitor, questions) {
+  for (const question of questions) {
+    if (question.type === 'single' && visitor.answers?.[question.id]) return visitor.answers[question.id];
+  }
+  return undefined;
+}
+
+export function getQuestionLabel(questionId, questions) {
+  return questions.get(questionId)?.label ?? 'Deleted question';
+}
+
+/** Returns the visitor's answers as `{ id, label, text }`: those of `questionSet` in its order, then the rest. */
+export function listAnswers(visitor, questions, questionSet) {
+  const answers = visitor.answers ?? {};
+  const questionIds = new Set([...(questionSet?.questions ?? []).map(({ id }) => id), ...Object.keys(answers)]);
+  return [...questionIds]
+    .filter((id) => answers[id] !== undefined)
+    .map((id) => ({ id, label: getQuestionLabel(id, questions), text: formatAnswer(answers[id]) }));
+}

@@ -1,0 +1,32 @@
+import { getEmailBadge } from './emailHistory';
+import { formatVisitCount } from './leadRows';
+import { joinDetails } from './text';
+
+const SYNC_BADGES = {
+  pending: { label: 'On device', tone: 'warning', icon: 'cloud-offline-outline' },
+  failed: { label: 'Needs attention', tone: 'danger' },
+};
+const LOCKED_BADGE = { label: 'Locked', tone: 'neutral', icon: 'lock-closed' };
+const SOURCE_LABELS = { kiosk: 'Kiosk', qr: 'QR code', manual: 'Added by hand' };
+const BUYER_AGENT_LABELS = { true: 'Has an agent', false: 'No agent' };
+
+export const getSourceLabel = (source) => SOURCE_LABELS[source];
+
+/** Returns the props of the one badge on a lead's card, or undefined. `variant` is `all` or `openHouse`. */
+export function getLeadBadge(row, variant) {
+  if (row.isLocked) return LOCKED_BADGE;
+  if (row.syncState) return SYNC_BADGES[row.syncState];
+  if (row.emailStatus) return getEmailBadge(row.emailStatus, row.openCount);
+  const isSourceShown = variant === 'openHouse' && row.source !== 'kiosk';
+  return isSourceShown ? { label: getSourceLabel(row.source), tone: 'neutral' } : undefined;
+}
+
+/** Returns the line under the name on a lead's card. */
+export function getLeadSummary(row, variant) {
+  if (row.isLocked) return 'Upgrade to see their details';
+  if (variant === 'all') {
+    const agentLabel = row.hasBuyerAgent === false && BUYER_AGENT_LABELS.false;
+    return joinDetails(row.street, formatVisitCount(row.visitCount), agentLabel);
+  }
+  return joinDetails(BUYER_AGENT_LABELS[row.hasBuyerAgent], row.firstChoice) || row.email || row.phoneE164;
+}
