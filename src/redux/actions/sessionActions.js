@@ -1,5 +1,9 @@
 import { dispatchDurably, loadState } from '../persistence';
+import { clearPinHash } from '../pinCache';
 import { LOGGED_IN, LOGGED_OUT, SESSION_EXPIRED, STATE_RESTORED } from '../types/sessionTypes';
+
+const clearSecrets = ({ secureStorage }, tokenStore) =>
+  Promise.all([tokenStore.clearTokens(), clearPinHash(secureStorage)]);
 
 /** Loads everything that the first frame needs. It uses no network. */
 export const restoreSession =
@@ -7,7 +11,7 @@ export const restoreSession =
   async (dispatch, getState, { services, tokenStore, clock, sync }) => {
     const [state] = await Promise.all([loadState(services.storage), clock.loadOffset()]);
     // The iOS keychain outlives an uninstall.
-    if (!state) return tokenStore.clearTokens();
+    if (!state) return clearSecrets(services, tokenStore);
 
     dispatch({ type: STATE_RESTORED, state });
     const { agentId } = getState().session;
@@ -31,10 +35,10 @@ export const completeLogin =
 /** Clears the replica and keeps the outbox, which uploads when the same agent logs in again. */
 export const logOut =
   () =>
-  async (dispatch, _, { api, tokenStore, sync }) => {
+  async (dispatch, _, { services, api, tokenStore, sync }) => {
     const refreshToken = tokenStore.getTokens()?.refreshToken;
     dispatch({ type: LOGGED_OUT });
-    await Promise.all([sync.getEngine().eraseReplica(), tokenStore.clearTokens()]);
+    await Promise.all([sync.getEngine().eraseReplica(), clearSecrets(services, tokenStore)]);
     if (!refreshToken) return;
     api
       .requestPublic('POST', '/auth/logout', { body: { refreshToken } })
@@ -48,7 +52,7 @@ export const eraseAccount =
     dispatch({ type: LOGGED_OUT });
     await Promise.all([
       sync.getEngine().eraseAgentData(),
-      tokenStore.clearTokens(),
+      clearSecrets(services, tokenStore),
       services.fileStore.deleteAllFiles(),
     ]);
   };
