@@ -15,9 +15,10 @@ import (
 	"doorbook/server/internal/testserver"
 )
 
-func (f *fixture) fetchPixel(t *testing.T, messageID uuid.UUID, userAgent string) testserver.Response {
+func (f *fixture) fetchPixel(t *testing.T, messageID uuid.UUID, userAgent string) {
 	t.Helper()
-	return f.Server.Request(t, http.MethodGet, "/t/"+messageID.String()+".gif", nil, "User-Agent", userAgent)
+	response := f.Server.Request(t, http.MethodGet, "/t/"+messageID.String()+".gif", nil, "User-Agent", userAgent)
+	require.Equal(t, http.StatusOK, response.Status)
 }
 
 func (f *fixture) unsubscribe(t *testing.T, email testserver.Message) testserver.Response {
