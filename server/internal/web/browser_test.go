@@ -47,7 +47,9 @@ func (p htmlPage) getText(selector string) string {
 }
 
 func (p htmlPage) listTexts(selector string) []string {
-	return p.Find(selector).Map(func(_ int, element *goquery.Selection) string { return strings.Join(strings.Fields(element.Text()), " ") })
+	return p.Find(selector).Map(func(_ int, element *goquery.Selection) string {
+		return strings.Join(strings.Fields(element.Text()), " ")
+	})
 }
 
 func (p htmlPage) listAttributes(selector, name string) []string {
