@@ -1,0 +1,3 @@
+const { requirePrerequisites } = require('../dev/stack/prerequisites');
+
+requirePrerequisites(['go', 'postgres', 'redis', 'chromium']);
