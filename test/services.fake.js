@@ -21,7 +21,7 @@ export function createFakeServices(server) {
     DateTimePicker,
     fileStore: createFakeFileStore(server),
     photoPicker: createFakePhotoPicker(),
-    print: { printHtml: createAsyncMock() },
+    print: { printHtml: createAsyncMock(), readCachedImage: createAsyncMock() },
     share: { copyText: createAsyncMock(), shareLink: createAsyncMock(), shareCsvFile: createAsyncMock() },
     system: { openSettings: createAsyncMock(), openUrl: createAsyncMock() },
     network: {

@@ -55,8 +55,7 @@ export function createSyncEngine({ agentId, api, storage, clock, queryClient, ge
 
   function handleOutboxChange(mutations) {
     publishState(mutations.flatMap(listAffectedCollections));
-    // A loop that is retrying keeps its backoff.
-    if (isActive) uploadLoops.forEach((loop) => loop.isRetrying() || loop.requestRun());
+    if (isActive) uploadLoops.forEach((loop) => loop.reportNewWork());
   }
 
   function handleReplicaChange(collections) {

@@ -1,5 +1,5 @@
 const FIRST_RETRY_DELAY_MS = 1_000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 export function getRetryDelay(failureCount) {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
@@ -9,22 +9,27 @@ export function getRetryDelay(failureCount) {
 export function createRetryLoop(task) {
   let currentRun = null;
   let isRerunRequested = false;
+  let hasNewWork = false;
   let isStopped = false;
   let failureCount = 0;
   let retryTimer;
 
+  async function runTask() {
+    try {
+      await task();
+      return true;
+    } catch (error) {
+      if (error.name !== 'ApiError') console.warn('A sync task failed', error);
+      return false;
+    }
+  }
+
   async function runUntilIdle() {
     let isSuccessful;
     do {
-      isRerunRequested = false;
-      isSuccessful = await task().then(
-        () => true,
-        (error) => {
-          if (error.name !== 'ApiError') console.warn('A sync task failed', error);
-          return false;
-        },
-      );
-    } while (isRerunRequested && !isStopped);
+      isRerunRequested = hasNewWork = false;
+      isSuccessful = await runTask();
+    } while (!isStopped && (isRerunRequested || (hasNewWork && isSuccessful)));
 
     failureCount = isSuccessful ? 0 : failureCount + 1;
     if (!isSuccessful && !isStopped) retryTimer = setTimeout(requestRun, getRetryDelay(failureCount));
@@ -32,7 +37,7 @@ export function createRetryLoop(task) {
     return isSuccessful;
   }
 
-  /** Resolves to whether a run that started after this call succeeded. It never rejects. */
+  /** Runs at once. Resolves to whether a run that started after this call succeeded, and never rejects. */
   function requestRun() {
     if (isStopped) return Promise.resolve(false);
     clearTimeout(retryTimer);
@@ -41,10 +46,16 @@ export function createRetryLoop(task) {
     return currentRun;
   }
 
+  /** Runs soon, but never shortens the backoff after a failure. */
+  function reportNewWork() {
+    hasNewWork = true;
+    if (!currentRun && failureCount === 0) requestRun();
+  }
+
   function stopLoop() {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return { requestRun, stopLoop, isRetrying: () => failureCount > 0 };
+  return { requestRun, reportNewWork, stopLoop };
 }
