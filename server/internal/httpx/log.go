@@ -1,6 +1,8 @@
 package httpx
 
 import (
+	"context"
+	"errors"
 	"log/slog"
 	"net/http"
 	"time"
@@ -29,7 +31,8 @@ func LogRequests(logger *slog.Logger) echo.MiddlewareFunc {
 				slog.Int("status", status),
 				slog.Int64("durationMs", time.Since(startedAt).Milliseconds()),
 			}
-			if err != nil && status >= http.StatusInternalServerError {
+			// A canceled request means that the client disconnected, which is no fault of the server.
+			if err != nil && status >= http.StatusInternalServerError && !errors.Is(err, context.Canceled) {
 				level, attributes = slog.LevelError, append(attributes, slog.String("error", err.Error()))
 			}
 			logger.LogAttrs(c.Request().Context(), level, "request", attributes...)
