@@ -3,4 +3,7 @@ export default {
   async printHtml(html) {
     window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
   },
+
+  /** The new tab shares the browser's HTTP cache. */
+  readCachedImage: async (url) => url,
 };
