@@ -74,4 +74,7 @@ async function loadRules() {
 
 input.addEventListener('input', formatInput);
 select.addEventListener('change', loadRules);
+// The browser restores the select's value after the scripts have run.
 window.addEventListener('pageshow', loadRules);
+
+loadRules();

@@ -71,12 +71,7 @@ body {
     linear-gradient(var(--background-start), var(--background-end));
   color: var(--text);
   font:
-    1rem/1.4 -apple-system,
-    BlinkMacSystemFont,
-    'Segoe UI',
-    Roboto,
-    Inter,
-    system-ui,
+    1rem/1.4 system-ui,
     sans-serif;
   overflow-wrap: anywhere;
 }
