@@ -1,8 +1,48 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import navigationRef from './navigationRef';
 import RouteStack from './RouteStack';
+import { useAgent } from '../hooks/useAgent';
+import useBackHandler from '../hooks/useBackHandler';
+import { cachePinHash } from '../redux/actions/kioskActions';
+import KioskExitScreen from '../screens/Kiosk/KioskExitScreen';
 import KioskFormScreen from '../screens/Kiosk/KioskFormScreen';
+import KioskProvider from '../screens/Kiosk/KioskProvider';
+import KioskQrCodeScreen from '../screens/Kiosk/KioskQrCodeScreen';
+import KioskSlideshowScreen from '../screens/Kiosk/KioskSlideshowScreen';
 
-const ROUTES = { KioskForm: KioskFormScreen };
+const ROUTES = {
+  KioskForm: KioskFormScreen,
+  KioskSlideshow: KioskSlideshowScreen,
+  KioskQrCode: KioskQrCodeScreen,
+  KioskExit: KioskExitScreen,
+};
+const INITIAL_ROUTE_NAMES = { form: 'KioskForm', slideshow: 'KioskSlideshow', qrCode: 'KioskQrCode' };
 
+/** On the first route, Android's back button would leave the app. */
+function goBackWithinKiosk() {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+}
+
+/** The only routes that exist while visitors hold the device. */
 export default function KioskNavigator() {
-  return <RouteStack routes={ROUTES} />;
+  const dispatch = useDispatch();
+  const lock = useSelector((state) => state.kiosk.lock);
+  const { kioskPinHash } = useAgent();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useBackHandler(goBackWithinKiosk);
+
+  useEffect(() => {
+    if (kioskPinHash) dispatch(cachePinHash(kioskPinHash));
+  }, [dispatch, kioskPinHash]);
+
+  return (
+    <KioskProvider lock={lock}>
+      <StatusBar hidden />
+      <RouteStack routes={ROUTES} initialRouteName={INITIAL_ROUTE_NAMES[lock.mode]} />
+    </KioskProvider>
+  );
 }

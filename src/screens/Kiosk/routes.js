@@ -1,1 +1,3 @@
-export default {};
+import KioskPinScreen from './KioskPinScreen';
+
+export default { KioskPin: KioskPinScreen };
