@@ -30,3 +30,20 @@ export function getLeadSummary(row, variant) {
   }
   return joinDetails(BUYER_AGENT_LABELS[row.hasBuyerAgent], row.firstChoice) || row.email || row.phoneE164;
 }
+
+/** Returns the ways to reach the visitor. `fallbackMessage` is for a device that has no app for `url`. */
+export function listContactLinks({ email, phoneE164 }) {
+  const phoneLink = { address: phoneE164, fallbackMessage: 'No app here can do that, so the number was copied.' };
+  return [
+    phoneE164 && { ...phoneLink, label: 'Call', icon: 'call-outline', url: `tel:${phoneE164}` },
+    phoneE164 && { ...phoneLink, label: 'Text', icon: 'chatbubble-outline', url: `sms:${phoneE164}` },
+    email && {
+      label: 'Email',
+      icon: 'mail-outline',
+      // An address may contain "?" and "&", which would otherwise start the link's header fields.
+      url: `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
+      address: email,
+      fallbackMessage: 'No mail app is set up, so the address was copied.',
+    },
+  ].filter(Boolean);
+}

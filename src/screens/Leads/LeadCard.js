@@ -28,6 +28,11 @@ function LeadCard({ row, variant = 'all' }) {
   const badge = getLeadBadge(row, variant);
   const time = formatTime(row.time, row.timeZone);
   const label = [row.name, summary, time, row.rating > 0 && formatCount(row.rating, 'star'), badge?.label];
+  const summaryText = (
+    <AppText variant="secondary" numberOfLines={1}>
+      {summary}
+    </AppText>
+  );
 
   function openLead() {
     if (row.isLocked) navigation.navigate('Paywall', { reason: 'lockedVisitors' });
@@ -44,28 +49,19 @@ function LeadCard({ row, variant = 'all' }) {
           </AppText>
           <AppText variant="secondary">{time}</AppText>
         </View>
-        <AppText variant="secondary" numberOfLines={1}>
-          {summary}
-        </AppText>
-        {(row.rating > 0 || badge) && (
-          <View style={styles.footer}>
-            {row.rating > 0 && <RatingStars rating={row.rating} />}
-            {badge && <Badge {...badge} />}
-          </View>
-        )}
+        {row.rating > 0 && summaryText}
+        <View style={styles.footer}>
+          <View style={styles.footerStart}>{row.rating > 0 ? <RatingStars rating={row.rating} /> : summaryText}</View>
+          {badge && <Badge {...badge} />}
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1, minWidth: 0 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-    marginTop: SPACING.xs,
-  },
+  lines: { flex: 1, minWidth: 0, gap: 2 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
+  // The badge wraps to its own line when less than this width is left beside it.
+  footerStart: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 0 },
 });
