@@ -152,8 +152,9 @@ func TestSignInKeepsValuesWhenDatabaseFails(t *testing.T) {
 func TestSignInNamesLimitOfOversizedBody(t *testing.T) {
 	t.Parallel()
 	f := createSignInFixture(t)
+	connection := f.Server.SendRequestHead(t, "POST "+f.path, "Content-Length: 1000000000")
 
-	page := f.submitBody(t, "firstName="+strings.Repeat("a", 513<<10))
+	page := parseHTML(t, connection.ReadResponse(t))
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, page.Status)
 	assert.Contains(t, page.getText("#reason"), "512 KB")
