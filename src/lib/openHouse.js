@@ -1,3 +1,4 @@
+import { groupBy } from './objects';
 import { formatDate, formatTimeRange, formatWeekday, getRelativeDayName, HOUR_MS } from './time';
 
 export const END_GRACE_PERIOD_MS = 2 * HOUR_MS;
@@ -19,6 +20,21 @@ export function getEndTime(openHouse) {
 export function getOpenHouseStatus(openHouse, now) {
   if (openHouse.manuallyEndedAt || now >= getAutomaticEndTime(openHouse)) return 'ended';
   return openHouse.startedAt || now >= Date.parse(openHouse.startsAt) ? 'live' : 'scheduled';
+}
+
+export function canReopen(openHouse, now) {
+  return Boolean(openHouse.manuallyEndedAt) && now < getAutomaticEndTime(openHouse);
+}
+
+/** Splits `openHouses` by status. Scheduled ones are soonest first, and the others latest first. */
+export function groupByStatus(openHouses, now) {
+  const latestFirst = [...openHouses].sort((first, second) => Date.parse(second.startsAt) - Date.parse(first.startsAt));
+  const groups = groupBy(latestFirst, (openHouse) => getOpenHouseStatus(openHouse, now));
+  return {
+    live: groups.get('live') ?? [],
+    scheduled: groups.get('scheduled')?.reverse() ?? [],
+    ended: groups.get('ended') ?? [],
+  };
 }
 
 /** "Today, 1:00 – 4:00 PM" or "Sat, Jan 16, 11:00 AM – 1:00 PM" */

@@ -53,6 +53,16 @@ export function toWallClock(time, timeZone) {
   return new Date(milliseconds + getUtcOffset(milliseconds, timeZone));
 }
 
+/**
+ * The inverse of toWallClock, in epoch milliseconds. A wall clock that occurs twice gives the earlier time, and one
+ * that a transition skips moves forward by the length of the gap.
+ */
+export function fromWallClock(wallClock, timeZone) {
+  const milliseconds = Number(wallClock);
+  const candidates = [-DAY_MS, DAY_MS].map((shift) => milliseconds - getUtcOffset(milliseconds + shift, timeZone));
+  return candidates.find((time) => toWallClock(time, timeZone).getTime() === milliseconds) ?? candidates[0];
+}
+
 /** Returns the number of the calendar day in `timeZone`, counted from 1970. */
 export function getDayNumber(time, timeZone) {
   return Math.floor(toWallClock(time, timeZone).getTime() / DAY_MS);
@@ -108,6 +118,13 @@ export function formatDayHeading(time, timeZone, now) {
   const wallClock = toWallClock(time, timeZone);
   const date = `${MONTH_NAMES[wallClock.getUTCMonth()]} ${wallClock.getUTCDate()}${formatYearSuffix(wallClock, timeZone, now)}`;
   return getRelativeDayName(time, timeZone, now) ?? `${formatWeekday(time, timeZone)}, ${date}`;
+}
+
+/** "at 6:00 PM", "tomorrow at 6:00 PM" or "on Jan 16 at 6:00 PM", to continue a sentence. */
+export function formatMoment(time, timeZone, now) {
+  const dayName = getRelativeDayName(time, timeZone, now);
+  const day = dayName?.toLowerCase() ?? `on ${formatDate(time, timeZone, now)}`;
+  return `${dayName === 'Today' ? '' : `${day} `}at ${formatTime(time, timeZone)}`;
 }
 
 /** Compares records by `createdAt`, newest first. */

@@ -1,1 +1,7 @@
-export default {};
+import OpenHouseDetailScreen from './OpenHouseDetailScreen';
+import OpenHouseEditorScreen from './OpenHouseEditorScreen';
+
+export default {
+  OpenHouseDetail: OpenHouseDetailScreen,
+  OpenHouseEditor: OpenHouseEditorScreen,
+};
