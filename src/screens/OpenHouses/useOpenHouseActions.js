@@ -8,7 +8,7 @@ import { useIsOnline } from '../../hooks/useSyncStatus';
 import useWrite from '../../hooks/useWrite';
 import { describeEmailsAtEnd, summarizeFollowUps } from '../../lib/followUpSummary';
 import { getAutomaticEndTime } from '../../lib/openHouse';
-import { formatMoment } from '../../lib/time';
+import { formatDateTime } from '../../lib/time';
 
 /** `endOpenHouse` is undefined until the records that its question counts have loaded. */
 export default function useOpenHouseActions(openHouse) {
@@ -32,8 +32,8 @@ export default function useOpenHouseActions(openHouse) {
       message: [
         describeEmailsAtEnd(summary, timeZone, now),
         isOnline ? 'The QR code stops taking sign-ins.' : 'You’re offline, so this takes effect once you reconnect.',
-        `If you don’t end it, it ends by itself ${formatMoment(getAutomaticEndTime(openHouse), timeZone, now)}.`,
-      ].join('\n\n'),
+        `You can reopen it until ${formatDateTime(getAutomaticEndTime(openHouse), timeZone, now)}.`,
+      ].join(' '),
       icon: 'flag-outline',
       confirmLabel: 'End open house',
       cancelLabel: 'Keep it open',
