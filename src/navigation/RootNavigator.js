@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import AgentNavigator from './AgentNavigator';
@@ -18,11 +18,27 @@ function selectRouteSet({ kiosk, session }) {
   return session.agentId && !session.isExpired ? 'agent' : 'signedOut';
 }
 
+/** Returns the navigation state in which the agent finds the open house whose kiosk they have just left. */
+function useKioskExitState(routeSet) {
+  const lockedOpenHouseId = useSelector((state) => state.kiosk.lock?.openHouseId);
+  const [openHouseId, setOpenHouseId] = useState(lockedOpenHouseId);
+  if (routeSet !== 'agent' && openHouseId !== lockedOpenHouseId) setOpenHouseId(lockedOpenHouseId);
+
+  if (routeSet !== 'agent' || !openHouseId) return undefined;
+  return {
+    routes: [
+      { name: 'Tabs', params: { screen: 'OpenHouses' } },
+      { name: 'OpenHouseDetail', params: { openHouseId } },
+    ],
+  };
+}
+
 /** Mounts one route set. The key drops the previous one's history, toasts and dialogs, so a visitor sees none. */
 export default function RootNavigator() {
   const routeSet = useSelector(selectRouteSet);
   const { isDark, colors } = useTheme();
   const Navigator = NAVIGATORS[routeSet];
+  const initialState = useKioskExitState(routeSet);
   useReconnect();
 
   const navigationTheme = useMemo(() => {
@@ -35,7 +51,7 @@ export default function RootNavigator() {
 
   return (
     <FeedbackProvider key={routeSet}>
-      <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme} initialState={initialState}>
         <Navigator />
       </NavigationContainer>
     </FeedbackProvider>
