@@ -1,5 +1,19 @@
 import { formatNumber, joinDetails } from './text';
 
+export const LISTING_STATUSES = [
+  { value: 'active', label: 'Active', tone: 'success', icon: 'home-outline' },
+  { value: 'pending', label: 'Pending', tone: 'warning', icon: 'hourglass-outline' },
+  { value: 'sold', label: 'Sold', tone: 'neutral', icon: 'key-outline', isClosed: true },
+  { value: 'off_market', label: 'Off market', tone: 'neutral', icon: 'eye-off-outline', isClosed: true },
+];
+
+export const getListingStatus = (status) => LISTING_STATUSES.find(({ value }) => value === status);
+
+/** Returns the address of the property page, or undefined until the listing has reached the server. */
+export function getPageUrl(listing, publicUrl) {
+  return listing.pageSlug && `${publicUrl}/p/${listing.pageSlug}`;
+}
+
 /** Returns the part of the address before its first comma: "48 Ridgeline Terrace". */
 export function getStreet(listing) {
   return listing ? listing.address.split(',')[0].trim() || listing.address : 'Deleted listing';

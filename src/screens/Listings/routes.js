@@ -1,1 +1,4 @@
-export default {};
+import ListingDetailScreen from './ListingDetailScreen';
+import ListingEditorScreen from './ListingEditorScreen';
+
+export default { ListingDetail: ListingDetailScreen, ListingEditor: ListingEditorScreen };
