@@ -10,9 +10,12 @@ const MESSAGES_BY_CODE = {
   invalid_credentials: 'That email and password don’t match.',
   wrong_password: 'That password isn’t right.',
   wrong_code: 'That code isn’t right, or it has expired.',
-  email_taken: 'That email already has an account. Sign in with it instead.',
+  email_taken: 'That email already has a Doorbook account.',
   identity_taken: 'That account is already linked to another Doorbook account.',
   identity_mismatch: 'That isn’t the account linked to Doorbook. Try again with the linked one.',
+  invalid_code: 'That took too long to finish. Please try again.',
+  provider_unavailable: 'That way to sign in isn’t available right now. Use another one.',
+  authorization_failed: 'Your account couldn’t be confirmed. Please try again.',
   last_login_method: 'This is your only way to sign in. Add another one first.',
   reauthentication_required: 'That took a while. Please confirm it’s you again.',
   plan_limit_reached: `The free plan includes ${FREE_OPEN_HOUSE_LIMIT} open houses a month, and this month is full.`,
@@ -37,9 +40,28 @@ const MESSAGES_BY_CODE = {
   validation_failed: 'Some details weren’t accepted. Check them and try again.',
 };
 
+const PASSWORD_MESSAGES_BY_CODE = {
+  weak_password: 'That password is too easy to guess. Add another word or two.',
+  too_long: 'That password is too long. Use at most 72 characters, or fewer with accents or emoji.',
+};
+
+export const INVALID_EMAIL_MESSAGE = 'That doesn’t look like an email address.';
 export const STORAGE_FAILURE_MESSAGE = 'Not saved: this device is out of space. Free some up and try again.';
 
 /** Turns an ApiError, or the `error` of a failed mutation, into the user's words. */
 export function describeError(error) {
   return MESSAGES_BY_CODE[error?.code] ?? 'Something went wrong. Please try again.';
+}
+
+export function describePasswordError(code) {
+  return PASSWORD_MESSAGES_BY_CODE[code];
+}
+
+/** Returns a message for each field of an account form that an ApiError is about. */
+export function describeFieldErrors({ code, fields = {} }) {
+  return {
+    name: fields.name && 'Enter your name.',
+    email: code === 'email_taken' ? MESSAGES_BY_CODE[code] : fields.email && INVALID_EMAIL_MESSAGE,
+    password: code === 'wrong_password' ? MESSAGES_BY_CODE[code] : describePasswordError(fields.password),
+  };
 }

@@ -1,10 +1,40 @@
-import Header from '../../components/ui/Header';
-import Screen from '../../components/ui/Screen';
+import { View } from 'react-native';
 
-export default function WelcomeScreen() {
+import AuthLayout from './AuthLayout';
+import AuthLink from './AuthLink';
+import ProviderLogin from './ProviderLogin';
+import useRequestRunner from './useRequestRunner';
+import AppText from '../../components/ui/AppText';
+import Banner from '../../components/ui/Banner';
+import Button from '../../components/ui/Button';
+import IconTile from '../../components/ui/IconTile';
+import common from '../../styles/common';
+import { useWasAccountDeleted } from '../Account/useDeleteAccount';
+
+const BENEFITS = [
+  { icon: 'qr-code-outline', text: 'Visitors sign in on your device or by QR code' },
+  { icon: 'cloud-offline-outline', text: 'Every sign-in is saved, even with no signal' },
+  { icon: 'people-outline', text: 'Your leads are ready before you lock up' },
+];
+
+export default function WelcomeScreen({ navigation }) {
+  const runner = useRequestRunner();
+  const wasAccountDeleted = useWasAccountDeleted();
+
   return (
-    <Screen>
-      <Header variant="tab" title="Doorbook" />
-    </Screen>
+    <AuthLayout title="Leave the paper sheet at home">
+      {wasAccountDeleted && <Banner tone="success" message="Your account and all of its data were deleted." />}
+      {BENEFITS.map(({ icon, text }) => (
+        <View key={icon} style={common.row}>
+          <IconTile icon={icon} />
+          <AppText color="textSecondary" style={common.grow}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+      <Button label="Sign up with email" onPress={() => navigation.navigate('SignUp')} />
+      <ProviderLogin runner={runner} />
+      <AuthLink question="Already have an account?" label="Sign in" onPress={() => navigation.navigate('Login')} />
+    </AuthLayout>
   );
 }
