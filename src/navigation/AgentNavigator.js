@@ -1,5 +1,6 @@
 import RouteStack from './RouteStack';
 import TabNavigator from './TabNavigator';
+import { usePurchaseResend } from '../hooks/usePurchaseQueue';
 import accountRoutes from '../screens/Account/routes';
 import kioskSetupRoutes from '../screens/Kiosk/routes';
 import leadRoutes from '../screens/Leads/routes';
@@ -27,6 +28,8 @@ const ROUTES = {
 };
 
 export default function AgentNavigator() {
+  usePurchaseResend();
+
   return (
     <TourProvider>
       <RouteStack routes={ROUTES} />

@@ -1,1 +1,5 @@
-export default {};
+import CrmConnectionScreen from './CrmConnectionScreen';
+import ProfileScreen from './ProfileScreen';
+import SyncStatusScreen from './SyncStatusScreen';
+
+export default { CrmConnection: CrmConnectionScreen, Profile: ProfileScreen, SyncStatus: SyncStatusScreen };

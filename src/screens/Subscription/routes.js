@@ -1,1 +1,4 @@
-export default {};
+import PaywallScreen from './PaywallScreen';
+import SubscriptionScreen from './SubscriptionScreen';
+
+export default { Paywall: PaywallScreen, Subscription: SubscriptionScreen };
