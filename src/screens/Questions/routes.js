@@ -1,1 +1,9 @@
-export default {};
+import QuestionSetEditorScreen from './QuestionSetEditorScreen';
+import QuestionSetPreviewScreen from './QuestionSetPreviewScreen';
+import QuestionSetsScreen from './QuestionSetsScreen';
+
+export default {
+  QuestionSets: QuestionSetsScreen,
+  QuestionSetEditor: QuestionSetEditorScreen,
+  QuestionSetPreview: QuestionSetPreviewScreen,
+};

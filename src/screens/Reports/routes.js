@@ -1,1 +1,7 @@
-export default {};
+import PermanentQrCodeScreen from './PermanentQrCodeScreen';
+import SellerReportScreen from './SellerReportScreen';
+
+export default {
+  PermanentQrCode: PermanentQrCodeScreen,
+  SellerReport: SellerReportScreen,
+};

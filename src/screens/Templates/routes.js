@@ -1,1 +1,7 @@
-export default {};
+import EmailTemplateEditorScreen from './EmailTemplateEditorScreen';
+import EmailTemplatesScreen from './EmailTemplatesScreen';
+
+export default {
+  EmailTemplates: EmailTemplatesScreen,
+  EmailTemplateEditor: EmailTemplateEditorScreen,
+};
