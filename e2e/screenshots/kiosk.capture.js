@@ -1,0 +1,125 @@
+const { HOUR_MS } = require('../../dev/stack/agentClient');
+const { captureScreen, MAIN_SIZES } = require('../support/capture');
+const { clickButton, expect, fillField, test } = require('../support/fixtures');
+const { enterPin, fillContact, openKiosk } = require('../support/kiosk');
+
+const QUESTIONS = [
+  { type: 'yes_no', label: 'Are you working with an agent?', required: true },
+  { type: 'single', label: 'When do you hope to buy?', options: ['0–3 months', '3–6 months', 'Just looking'] },
+];
+
+async function createOpenHouse(client, { listing, questions = QUESTIONS, ...fields } = {}) {
+  await client.request('PATCH', '/account', { brokerage: 'Larkspur Realty' });
+  const questionSet = await client.createQuestionSet(questions);
+  const listingFields = listing ?? { price: 148_500_000, beds: 4, baths: 3.5, areaSqft: 3120 };
+  return client.createOpenHouse(await client.createListing(listingFields), {
+    questionSetId: questionSet.id,
+    ...fields,
+  });
+}
+
+const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
+
+test('form', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const page = await openKiosk(openApp, client, await createOpenHouse(client));
+  await waitForText(page, QUESTIONS[0].label);
+  await captureScreen(page, 'kiosk-form', { sizes: MAIN_SIZES });
+
+  await page.context().setOffline(true);
+  await fillContact(page, { email: 'maya@gmial.com' });
+  await fillField(page, 'Phone', '5125550147');
+  await waitForText(page, 'Did you mean');
+  await clickButton(page, 'Sign in');
+  await page.getByText('Welcome to').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'kiosk-form-offline-error', { sizes: ['small'] });
+
+  await page.getByRole('button', { name: /^Country/ }).click();
+  await fillField(page, 'Search country or code', 'Ger');
+  await captureScreen(page, 'kiosk-country');
+  await clickButton(page, 'Close');
+
+  await page.clock.install();
+  await page.getByRole('radio', { name: 'No', exact: true }).click();
+  await page.clock.fastForward(45_000);
+  await waitForText(page, 'Still there?');
+  await captureScreen(page, 'kiosk-abandoned');
+  await clickButton(page, 'I’m still here');
+});
+
+test('thank-you', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const page = await openKiosk(openApp, client, await createOpenHouse(client, { questions: QUESTIONS.slice(1) }));
+  await waitForText(page, QUESTIONS[1].label);
+  await fillContact(page);
+  await clickButton(page, 'Sign in');
+  await waitForText(page, 'Thank you, Maya');
+  await captureScreen(page, 'kiosk-thank-you');
+});
+
+test('practice run with long content', async ({ createAgent, openApp }) => {
+  const client = await createAgent({ name: 'Alexandria Konstantinopoulos-Featherstonehaugh de la Fuente' });
+  const options = ['Pool', 'A ground-floor bedroom with its own bathroom for a relative', 'Garage', 'Large yard'];
+  const openHouse = await createOpenHouse(client, {
+    listing: { address: '12045 North Capital of Texas Highway Building 4 Apartment 1208, Austin', photos: [] },
+    questions: Array.from({ length: 30 }, (_, index) => ({
+      type: ['multi', 'text', 'single', 'yes_no'][index % 4],
+      label: `Which of these matter most to you and your household in your next home? (${index + 1})`,
+      options: index % 2 === 0 ? options : [],
+    })),
+    notice: 'The host represents the seller. Cameras are in use on this property.',
+    startsAt: new Date(Date.now() + 24 * HOUR_MS),
+    endsAt: new Date(Date.now() + 27 * HOUR_MS),
+  });
+  const page = await openKiosk(openApp, client, openHouse, { isPractice: true });
+  await waitForText(page, 'Practice – nothing is saved');
+  await captureScreen(page, 'kiosk-form-long', { sizes: MAIN_SIZES });
+  await page.getByRole('button', { name: 'Sign in' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'kiosk-form-notice');
+});
+
+test('QR code and switch', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const openHouse = await createOpenHouse(client);
+  const page = await openKiosk(openApp, client, openHouse, { mode: 'qrCode' });
+  await waitForText(page, 'Scan to sign in');
+  await captureScreen(page, 'kiosk-qr-code', { sizes: MAIN_SIZES });
+
+  await createOpenHouse(client, { listing: { address: '215 Alder Street, Austin', photos: [] } });
+  await client.endOpenHouse(openHouse);
+  await waitForText(page, 'Switch open house');
+  await captureScreen(page, 'kiosk-qr-code-ended');
+
+  await page.context().setOffline(true);
+  await clickButton(page, 'Sign in on this device');
+  await fillContact(page);
+  await page.getByRole('radio', { name: 'No', exact: true }).click();
+  await clickButton(page, 'Sign in');
+  await waitForText(page, 'Thank you, Maya');
+  await clickButton(page, 'Switch open house');
+  await enterPin(page);
+  await waitForText(page, 'Switch to 215 Alder Street');
+  await captureScreen(page, 'kiosk-exit-summary');
+});
+
+test('PIN and reset', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const page = await openKiosk(openApp, client, await createOpenHouse(client));
+  await clickButton(page, 'Exit kiosk');
+  await enterPin(page, '0000');
+  await waitForText(page, 'That PIN isn’t right.');
+  await captureScreen(page, 'kiosk-pin', { sizes: MAIN_SIZES });
+
+  for (const pin of ['1111', '2222', '3333', '4444']) await enterPin(page, pin);
+  await waitForText(page, 'Too many wrong PINs');
+  await captureScreen(page, 'kiosk-pin-delay');
+
+  await clickButton(page, 'Forgot PIN?');
+  await enterPin(page, '1357');
+  await enterPin(page, '1357');
+  await waitForText(page, 'Confirm it’s you');
+  await captureScreen(page, 'kiosk-pin-reset-password');
+  await clickButton(page, 'Email me a code');
+  await waitForText(page, 'Code sent');
+  await captureScreen(page, 'kiosk-pin-reset-code');
+});
