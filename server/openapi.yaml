@@ -50,7 +50,7 @@ paths:
   /auth/google:
     post:
       operationId: logInWithGoogle
-      description: 'Exchanges a one-time code for a session. 409 `email_taken`.'
+      description: 'Exchanges a one-time code for a session. 401 `invalid_code`, 409 `email_taken`.'
       security: []
       requestBody:
         required: true
@@ -63,7 +63,7 @@ paths:
   /auth/apple:
     post:
       operationId: logInWithApple
-      description: 'Exchanges a one-time code for a session. 409 `email_taken`.'
+      description: 'Exchanges a one-time code for a session. 401 `invalid_code`, 409 `email_taken`.'
       security: []
       requestBody:
         required: true
@@ -76,7 +76,7 @@ paths:
   /auth/{provider}/start:
     get:
       operationId: startAuthorization
-      description: 'Redirects a browser to the provider. The flow ends at `redirectUri` with `code` or `error` (`cancelled`, `failed`).'
+      description: 'Redirects a browser to the provider. The flow ends at `redirectUri` with `code` or `error` (`cancelled`, `failed`). 404 `provider_unavailable`.'
       tags: [handwritten]
       security: []
       parameters:
@@ -85,6 +85,27 @@ paths:
         - $ref: '#/components/parameters/RedirectUri'
       responses:
         '302': { description: Redirect to the provider. }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/{provider}/callback:
+    get:
+      operationId: receiveAuthorizationRedirect
+      description: 'The redirect URI to register with Google. Takes `state` and `code` or `error` in the query, and redirects to `redirectUri`.'
+      tags: [handwritten]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Provider'
+      responses:
+        '303': { description: Redirect to the app. }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: receiveAuthorizationForm
+      description: 'The return URL to register with Apple. Takes the same values, and `user`, as a form.'
+      tags: [handwritten]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Provider'
+      responses:
+        '303': { description: Redirect to the app. }
         default: { $ref: '#/components/responses/Failure' }
   /auth/refresh:
     post:
@@ -124,7 +145,7 @@ paths:
   /auth/reauthenticate:
     post:
       operationId: reauthenticate
-      description: 'Returns a single-use token that lasts 5 minutes. 403 `wrong_password` or `identity_mismatch`.'
+      description: 'Returns a single-use token that lasts 5 minutes. 403 `wrong_password`, `invalid_code` or `identity_mismatch`.'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ReauthenticationRequest' } } }
@@ -156,7 +177,7 @@ paths:
   /account/email:
     put:
       operationId: changeEmail
-      description: 'Changes the login address. 409 `email_taken`.'
+      description: 'Changes the login address. 403 `reauthentication_required`, 409 `email_taken`.'
       parameters:
         - $ref: '#/components/parameters/ReauthenticationToken'
       requestBody:
@@ -170,7 +191,7 @@ paths:
   /account/password:
     put:
       operationId: changePassword
-      description: 'Sets the password and ends the other sessions.'
+      description: 'Sets the password and ends the other sessions. 403 `reauthentication_required`.'
       parameters:
         - $ref: '#/components/parameters/ReauthenticationToken'
       requestBody:
@@ -211,9 +232,10 @@ paths:
   /account/identities/{provider}:
     put:
       operationId: linkIdentity
-      description: 'Links a provider identity. 409 `identity_taken`.'
+      description: 'Links a provider identity. 403 `reauthentication_required` or `invalid_code`, 409 `identity_taken`.'
       parameters:
         - $ref: '#/components/parameters/Provider'
+        - $ref: '#/components/parameters/ReauthenticationToken'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ProviderCode' } } }

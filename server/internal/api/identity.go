@@ -52,7 +52,7 @@ func (h *Handler) LogInWithApple(ctx context.Context, request LogInWithAppleRequ
 
 // LinkIdentity handles PUT /account/identities/{provider}.
 func (h *Handler) LinkIdentity(ctx context.Context, request LinkIdentityRequestObject) (LinkIdentityResponseObject, error) {
-	agent, err := h.service.LinkIdentity(ctx, getAgentID(ctx), request.Provider, *request.Body)
+	agent, err := h.service.LinkIdentity(ctx, getAgentID(ctx), request.Provider, *request.Body, getHeaderValue(request.Params.XReauthenticationToken))
 	return LinkIdentity200JSONResponse(agent), err
 }
 

@@ -107,7 +107,8 @@ func (s identityServer) logInWithProvider(t *testing.T, providerName, email stri
 	return s.AdoptSession(t, testserver.Decode[payload.Session](t, response))
 }
 
+// linkIdentity reauthenticates with the password first.
 func (s identityServer) linkIdentity(t *testing.T, agent *testserver.Agent, providerName, email string) testserver.Response {
 	t.Helper()
-	return agent.Request(t, http.MethodPut, "/account/identities/"+providerName, s.authorize(t, providerName, email))
+	return agent.Request(t, http.MethodPut, "/account/identities/"+providerName, s.authorize(t, providerName, email), reauthenticateWithPassword(t, agent)...)
 }

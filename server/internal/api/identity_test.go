@@ -190,10 +190,26 @@ func TestLinkIdentityAddsLoginMethod(t *testing.T) {
 	})
 }
 
+func TestLinkIdentityRequiresAnUnusedReauthenticationToken(t *testing.T) {
+	t.Parallel()
+	server := startIdentityServer(t)
+	agent := server.CreateAgent(t)
+	usedHeaders := reauthenticateWithPassword(t, agent)
+	agent.Request(t, http.MethodPut, "/account/identities/apple", server.authorize(t, "apple", providerEmail), usedHeaders...)
+
+	for _, headers := range [][]string{nil, usedHeaders} {
+		response := agent.Request(t, http.MethodPut, "/account/identities/google", server.authorize(t, "google", providerEmail), headers...)
+
+		testserver.RequireError(t, response, http.StatusForbidden, "reauthentication_required")
+	}
+	assert.Equal(t, []string{"password", "apple"}, agent.Sync(t, "").Agent.LoginMethods)
+}
+
 func TestLinkIdentityNeverReplacesALink(t *testing.T) {
 	t.Parallel()
 	server := startIdentityServer(t)
-	owner := server.logInWithProvider(t, "google", providerEmail)
+	owner := server.CreateAgent(t)
+	server.linkIdentity(t, owner, "google", providerEmail)
 
 	testserver.RequireError(t, server.linkIdentity(t, server.CreateAgent(t), "google", providerEmail), http.StatusConflict, "identity_taken")
 	testserver.RequireError(t, server.linkIdentity(t, owner, "google", "riley@example.com"), http.StatusConflict, "identity_taken")

@@ -52,12 +52,16 @@ func (s *Service) getOrCreateAgent(ctx context.Context, authorization model.Auth
 }
 
 // LinkIdentity adds the identity that code proves to the agent's login methods.
-func (s *Service) LinkIdentity(ctx context.Context, agentID uuid.UUID, providerName string, code payload.ProviderCode) (model.Agent, error) {
+// It needs reauthenticationToken, because a linked identity can itself reauthenticate.
+func (s *Service) LinkIdentity(ctx context.Context, agentID uuid.UUID, providerName string, code payload.ProviderCode, reauthenticationToken string) (model.Agent, error) {
 	authorization, err := s.redeemProviderCode(ctx, providerName, code)
 	if err != nil {
 		return model.Agent{}, err
 	}
 	return s.updateAgent(ctx, agentID, func(tx *store.Transaction) error {
+		if err := s.consumeReauthentication(ctx, tx, reauthenticationToken); err != nil {
+			return err
+		}
 		if err := tx.UpsertIdentity(ctx, authorization.BuildIdentity(agentID)); err != nil {
 			return err
 		}
