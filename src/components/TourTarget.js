@@ -1,9 +1,24 @@
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-/** Marks a control that the tour can spotlight. */
-export default function TourTarget({ children, style }) {
+/** A Map from the view of each mounted TourTarget to its name. */
+export const TourTargetContext = createContext(new Map());
+
+/** Marks a control that the tour can spotlight. Several targets may share a `name`. */
+export default function TourTarget({ name, children, style }) {
+  const namesByView = useContext(TourTargetContext);
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    namesByView.set(view, name);
+    return () => {
+      namesByView.delete(view);
+    };
+  }, [name, namesByView]);
+
   return (
-    <View collapsable={false} style={style}>
+    <View ref={viewRef} collapsable={false} style={style}>
       {children}
     </View>
   );

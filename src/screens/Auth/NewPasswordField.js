@@ -13,7 +13,7 @@ export default function NewPasswordField({ rating, onSubmitEditing, ...props }) 
         autoComplete="new-password"
         passwordRules="minlength: 16; maxlength: 72;"
         onFocus={loadPasswordEstimator}
-        onSubmitEditing={rating.isAcceptable ? onSubmitEditing : undefined}
+        onSubmitEditing={() => rating.isAcceptable && onSubmitEditing()}
         {...props}
       />
       {!props.error && <PasswordMeter rating={rating} isEmpty={props.value === ''} />}
