@@ -23,7 +23,7 @@ export function getLeadBadge(row, variant) {
 
 /** Returns the line under the name on a lead's card. */
 export function getLeadSummary(row, variant) {
-  if (row.isLocked) return 'Upgrade to see their details';
+  if (row.isLocked) return 'Upgrade to view';
   if (variant === 'all') {
     const agentLabel = row.hasBuyerAgent === false && BUYER_AGENT_LABELS.false;
     return joinDetails(row.street, formatVisitCount(row.visitCount), agentLabel);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import RatingInput from './RatingInput';
 import AppText from '../../components/ui/AppText';
@@ -15,9 +15,13 @@ import { formatPhone } from '../../lib/phone';
 import { getFullName, joinDetails } from '../../lib/text';
 import common from '../../styles/common';
 
+// Below this width, the avatar would break an ordinary email address across lines.
+const AVATAR_MIN_WIDTH = 360;
+
 export default function ContactCard({ visitor }) {
   const { share, system } = useServices();
   const { showToast } = useFeedback();
+  const { width } = useWindowDimensions();
   const write = useWrite();
   const { email, phoneE164 } = visitor;
   const phone = phoneE164 && formatPhone(phoneE164);
@@ -35,7 +39,7 @@ export default function ContactCard({ visitor }) {
   return (
     <Card style={styles.card}>
       <View style={common.row}>
-        <Avatar name={getFullName(visitor)} size={56} />
+        {width >= AVATAR_MIN_WIDTH && <Avatar name={getFullName(visitor)} size={56} />}
         <View style={common.grow}>
           <AppText variant="strong" selectable>
             {email || phone || 'No contact details'}

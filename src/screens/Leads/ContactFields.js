@@ -8,7 +8,7 @@ import common from '../../styles/common';
 
 const NEXT_INPUT_PROPS = { ...PRIVATE_INPUT_PROPS, returnKeyType: 'next', submitBehavior: 'submit' };
 
-/** The visitor's name, email and phone. `ref` gets `focusField(name)`, which ignores the name of another field. */
+/** The visitor's name, email and phone. `ref` gets `focusField(name)`, which returns whether `name` is one of them. */
 export default function ContactFields({ form, errors, onChange, ref }) {
   const firstNameRef = useRef(null);
   const lastNameRef = useRef(null);
@@ -18,6 +18,7 @@ export default function ContactFields({ form, errors, onChange, ref }) {
   function focusField(name) {
     const inputRefs = { firstName: firstNameRef, lastName: lastNameRef, email: emailRef, phone: phoneRef };
     inputRefs[name]?.current.focus();
+    return name in inputRefs;
   }
 
   useImperativeHandle(ref, () => ({ focusField }));

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 
 import ExportScopeSheet from './ExportScopeSheet';
 import useLeadRecords from './useLeadRecords';
-import useSingleFlight from './useSingleFlight';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
@@ -12,6 +11,7 @@ import Screen from '../../components/ui/Screen';
 import ScreenScrollView from '../../components/ui/ScreenScrollView';
 import SectionLabel from '../../components/ui/SectionLabel';
 import Skeleton from '../../components/ui/Skeleton';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import { useCollection } from '../../hooks/useRecords';
 import { useClock, useServices } from '../../hooks/useRuntime';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -51,7 +51,7 @@ export default function ExportScreen({ navigation, route }) {
   const [layout, setLayout] = useState('standard');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const [isExporting, runExport] = useSingleFlight();
+  const [runningAction, runAction] = useExclusiveAction();
   const selection = useMemo(() => visitors && selectExportVisitors(visitors, openHouseIds), [openHouseIds, visitors]);
 
   async function exportLeads() {
@@ -139,8 +139,8 @@ export default function ExportScreen({ navigation, route }) {
           label={leadCount > 0 ? `Export ${formatCount(leadCount, 'lead')}` : 'No leads to export'}
           icon="share-outline"
           disabled={leadCount === 0}
-          isBusy={isExporting}
-          onPress={() => runExport(exportLeads)}
+          isBusy={runningAction === 'export'}
+          onPress={() => runAction('export', exportLeads)}
         />
       </ScreenScrollView>
       <ExportScopeSheet

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 
 import MessageHistory from './MessageHistory';
 import useFollowUpActions from './useFollowUpActions';
-import useSingleFlight from './useSingleFlight';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import SectionLabel from '../../components/ui/SectionLabel';
 import { useIsPremium } from '../../hooks/useAgent';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useNow from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -21,7 +21,7 @@ export default function FollowUpSection({ visitor, otherVisits, records, timeZon
   const isPremium = useIsPremium();
   const suppressions = useCollection('suppressions');
   const actions = useFollowUpActions(visitor, otherVisits);
-  const [, runTask] = useSingleFlight();
+  const [, runAction] = useExclusiveAction();
   const isSendRequested = useSyncStatus(({ mutations }) =>
     mutations.some(
       ({ type, recordId, state }) => type === 'sendVisitorFollowUp' && recordId === visitor.id && state === 'pending',
@@ -45,7 +45,7 @@ export default function FollowUpSection({ visitor, otherVisits, records, timeZon
 
   function renderAction(name, variant) {
     const { label, icon, run } = actions[name];
-    return <Button label={label} icon={icon} variant={variant} onPress={() => runTask(run)} />;
+    return <Button label={label} icon={icon} variant={variant} onPress={() => runAction(name, run)} />;
   }
 
   return (

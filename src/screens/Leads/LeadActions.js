@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
 
 import useSendToCrm from './useSendToCrm';
-import useSingleFlight from './useSingleFlight';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import { useAgent } from '../../hooks/useAgent';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import useWrite from '../../hooks/useWrite';
 import { getFullName } from '../../lib/text';
@@ -20,8 +20,8 @@ export default function LeadActions({ visitor, hasOpenHouse, onMove, saveNotes }
   const { confirm, showToast } = useFeedback();
   const write = useWrite();
   const sendToCrm = useSendToCrm();
-  const [isSending, runSend] = useSingleFlight();
-  const [, runDeletion] = useSingleFlight();
+  const [runningAction, runAction] = useExclusiveAction();
+  const isSending = runningAction === 'sendToCrm';
 
   async function sendWithNotes() {
     if (await saveNotes()) await sendToCrm(visitor.id);
@@ -60,7 +60,7 @@ export default function LeadActions({ visitor, hasOpenHouse, onMove, saveNotes }
             description="With your rating and notes"
             aria-busy={isSending}
             trailing={isSending ? <ActivityIndicator color={colors.accent} /> : null}
-            onPress={() => runSend(sendWithNotes)}
+            onPress={() => runAction('sendToCrm', sendWithNotes)}
           />
         ) : null}
         <ListRow
@@ -68,7 +68,7 @@ export default function LeadActions({ visitor, hasOpenHouse, onMove, saveNotes }
           tone="danger"
           label="Delete lead"
           trailing={null}
-          onPress={() => runDeletion(deleteVisitor)}
+          onPress={() => runAction('delete', deleteVisitor)}
         />
       </RowGroup>
     </>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import NewBadge from './NewBadge';
 import RatingStars from './RatingStars';
 import AppText from '../../components/ui/AppText';
 import Avatar from '../../components/ui/Avatar';
@@ -52,7 +53,7 @@ function LeadCard({ row, variant = 'all' }) {
         {row.rating > 0 && summaryText}
         <View style={styles.footer}>
           <View style={styles.footerStart}>{row.rating > 0 ? <RatingStars rating={row.rating} /> : summaryText}</View>
-          {badge && <Badge {...badge} />}
+          {badge ? <Badge {...badge} /> : variant === 'openHouse' && <NewBadge time={row.time} />}
         </View>
       </View>
     </Card>
@@ -63,5 +64,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, minWidth: 0, gap: 2 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
   // The badge wraps to its own line when less than this width is left beside it.
-  footerStart: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 0 },
+  footerStart: { flexGrow: 1, flexShrink: 1, flexBasis: 72, minWidth: 0 },
 });

@@ -10,12 +10,14 @@ import MoveVisitorSheet from './MoveVisitorSheet';
 import NotesSection from './NotesSection';
 import OtherVisitSection from './OtherVisitSection';
 import SignInSection from './SignInSection';
+import Banner from '../../components/ui/Banner';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import ScreenScrollView from '../../components/ui/ScreenScrollView';
 import useNow from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useRecords';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import { listAnswers } from '../../lib/answers';
 import { getLocation, listOtherVisits } from '../../lib/leadRows';
 import { getFullName, joinDetails } from '../../lib/text';
@@ -26,6 +28,7 @@ export default function LeadDetail({ visitor, records }) {
   const navigation = useNavigation();
   const visitors = useCollection('visitors');
   const now = useNow();
+  const isOnline = useIsOnline();
   const notesRef = useRef(null);
   const [isMoveVisible, setIsMoveVisible] = useState(false);
 
@@ -51,10 +54,18 @@ export default function LeadDetail({ visitor, records }) {
         <LeadStatusBanner visitor={visitor} hasOpenHouse={Boolean(openHouse)} onMove={showMoveSheet} />
         <ContactCard visitor={visitor} />
         <NotesSection ref={notesRef} visitor={visitor} />
+        {/* Below the rating and the notes, so that neither moves when an edit makes it appear. */}
+        {visitor.syncState === 'pending' && !isOnline && (
+          <Banner
+            tone="warning"
+            icon="cloud-offline-outline"
+            message="Saved on this device. It uploads when you’re back online."
+          />
+        )}
         <AnswerSection answers={answers} />
         <FollowUpSection visitor={visitor} otherVisits={otherVisits} records={records} timeZone={timeZone} />
         <OtherVisitSection visits={otherVisits} records={records} />
-        <SignInSection visitor={visitor} timeZone={timeZone} />
+        <SignInSection visitor={visitor} street={street} timeZone={timeZone} />
         <LeadActions
           visitor={visitor}
           hasOpenHouse={Boolean(openHouse)}

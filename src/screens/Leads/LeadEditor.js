@@ -64,8 +64,8 @@ export default function LeadEditor({ visitor, openHouseId }) {
     setIsSubmitted(true);
     const [invalidField] = Object.keys(errors);
     if (invalidField || isOpenHouseMissing) {
-      contactRef.current.focusField(invalidField);
-      showToast('Not saved yet. Check the fields marked in red.', 'warning');
+      const isFocused = contactRef.current.focusField(invalidField);
+      if (!isFocused) showToast('Not saved yet. Check the fields marked in red.', 'warning');
       return;
     }
     isSaving.current = true;

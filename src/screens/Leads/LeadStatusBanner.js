@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
-import { useIsOnline, useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { describeError } from '../../lib/errorMessages';
 
-/** Says when the visitor has lost their open house, was refused by the server, or waits for a connection. */
+/** Says when the visitor has lost their open house, or the server has refused a change. */
 export default function LeadStatusBanner({ visitor, hasOpenHouse, onMove }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const error = useSyncStatus(
     ({ mutations }) => mutations.find(({ recordId, state }) => recordId === visitor.id && state === 'failed')?.error,
   );
@@ -23,19 +22,10 @@ export default function LeadStatusBanner({ visitor, hasOpenHouse, onMove }) {
       </Banner>
     );
   }
-  if (error) {
-    return (
-      <Banner tone="danger" message={`Not uploaded. ${describeError(error)}`}>
-        <Button label="Review" variant="plain" onPress={() => navigation.navigate('SyncStatus')} />
-      </Banner>
-    );
-  }
-  if (!visitor.syncState || isOnline) return null;
+  if (!error) return null;
   return (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      message="Saved on this device. It uploads when you’re back online."
-    />
+    <Banner tone="danger" message={`Not uploaded. ${describeError(error)}`}>
+      <Button label="Review" variant="plain" onPress={() => navigation.navigate('SyncStatus')} />
+    </Banner>
   );
 }

@@ -3,11 +3,11 @@ import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import useNow from '../../hooks/useNow';
 import { getSourceLabel } from '../../lib/leadSummary';
-import { joinDetails } from '../../lib/text';
+import { getFullName, joinDetails } from '../../lib/text';
 import { formatDateTime } from '../../lib/time';
 
 /** How the visitor signed in, and the wording that they saw and agreed to. */
-export default function SignInSection({ visitor, timeZone }) {
+export default function SignInSection({ visitor, street, timeZone }) {
   const now = useNow();
   const formatMoment = (time) => time && formatDateTime(time, timeZone, now);
   const isInPerson = visitor.consentSource === 'in_person';
@@ -20,6 +20,7 @@ export default function SignInSection({ visitor, timeZone }) {
     <>
       <SectionLabel label="Sign-in record" />
       <RowGroup>
+        <DetailRow label="Visitor" text={`${getFullName(visitor)}, at ${street}`} />
         <DetailRow
           label="Signed in"
           text={joinDetails(getSourceLabel(visitor.source), formatMoment(visitor.createdAt))}
