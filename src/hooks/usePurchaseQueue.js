@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
 
 import { useRuntime, useServices, useSyncEngine } from './useRuntime';
 import { useIsOnline, useSyncStatus } from './useSyncStatus';
@@ -51,10 +52,17 @@ export function usePurchaseResend() {
   }, [hasPendingPurchase, isOnline, queue]);
 
   useEffect(() => {
-    if (!isOnline || !hasSynced) return;
-    billing
-      .listReceipts()
-      .then((receipts) => queue.deliverPurchases(listRenewals(engine.getView('agents').get(engine.agentId), receipts)))
-      .catch((error) => console.warn('Reading renewals from the store failed', error));
+    if (!isOnline || !hasSynced) return undefined;
+    async function sendRenewals() {
+      try {
+        const storeReceipts = await billing.listReceipts();
+        await queue.deliverPurchases(listRenewals(engine.getView('agents').get(engine.agentId), storeReceipts));
+      } catch (error) {
+        console.warn('Reading renewals from the store failed', error);
+      }
+    }
+    sendRenewals();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && sendRenewals());
+    return () => subscription.remove();
   }, [billing, engine, hasSynced, isOnline, queue]);
 }

@@ -49,6 +49,6 @@ export function describePlans(plans) {
 
 /** Returns the store receipts that extend the agent's subscription. An agent who never subscribed has none. */
 export function listRenewals(agent, storeReceipts) {
-  if (!agent.subscriptionProductId) return [];
+  if (!agent?.subscriptionProductId) return [];
   return storeReceipts.filter(({ expiresAt }) => Date.parse(expiresAt) > Date.parse(agent.premiumExpiresAt));
 }

@@ -62,10 +62,12 @@ function isOpenHouseBlocked(openHouse, listings) {
 }
 
 /** Whether `mutation` holds a visitor who cannot upload until their open house is repaired or replaced. */
-function isBlockedVisitor({ type, state, error, body }, { openHouses, listings }) {
+function isBlockedVisitor({ type, recordId, state, error, body }, { openHouses, listings, visitors }, hasSynced) {
   if (type !== 'putVisitor') return false;
   if (state === 'failed') return MISSING_PARENT_CODES.includes(error.code);
-  return isOpenHouseBlocked(openHouses.get(body.openHouseId), listings);
+  const openHouse = openHouses.get(body.openHouseId);
+  // `visitors` omits those whom the agent is deleting together with their open house.
+  return openHouse ? isOpenHouseBlocked(openHouse, listings) : hasSynced && visitors.has(recordId);
 }
 
 function formatNames(visitors) {
@@ -111,8 +113,10 @@ function describeFailure(mutation, records) {
  * `records` maps each collection to its Map. An issue has `visitorIds` when discarding it would lose visitors;
  * those of one missing or refused open house form a single issue.
  */
-export function classifyMutations(mutations, records) {
-  const groups = groupBy(mutations, (mutation) => (isBlockedVisitor(mutation, records) ? 'blocked' : mutation.state));
+export function classifyMutations({ mutations, hasSynced }, records) {
+  const groups = groupBy(mutations, (mutation) =>
+    isBlockedVisitor(mutation, records, hasSynced) ? 'blocked' : mutation.state,
+  );
   const visitorGroups = groupBy(groups.get('blocked') ?? [], ({ body }) => body.openHouseId);
   return {
     issues: [

@@ -21,9 +21,10 @@ export function countMutations(mutations) {
     });
 }
 
-/** "2 visitors, 1 photo and 3 other changes" */
-export function formatMutationCounts(mutations) {
+/** "2 visitors, 1 photo and your purchase". Returns undefined when nothing is waiting. */
+export function formatUnsentItems(mutations, hasPendingPurchase) {
   const labels = countMutations(mutations).map(({ label }) => label);
+  if (hasPendingPurchase) labels.push('your purchase');
   return labels.length > 1 ? `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}` : labels[0];
 }
 

@@ -8,7 +8,7 @@ const NO_RECORDS = new Map();
 
 /** Returns the outbox as classifyMutations splits it. */
 export default function useSyncIssues() {
-  const mutations = useSyncStatus((status) => status.mutations);
+  const status = useSyncStatus();
   const agents = useCollection('agents');
   const listings = useCollection('listings');
   const photos = useCollection('photos');
@@ -18,8 +18,7 @@ export default function useSyncIssues() {
   const visitors = useCollection('visitors') ?? NO_RECORDS;
 
   return useMemo(
-    () =>
-      classifyMutations(mutations, { agents, listings, photos, questionSets, emailTemplates, openHouses, visitors }),
-    [agents, emailTemplates, listings, mutations, openHouses, photos, questionSets, visitors],
+    () => classifyMutations(status, { agents, listings, photos, questionSets, emailTemplates, openHouses, visitors }),
+    [agents, emailTemplates, listings, openHouses, photos, questionSets, status, visitors],
   );
 }
