@@ -2,6 +2,9 @@ const { defineConfig } = require('@playwright/test');
 
 const { findChromium } = require('./dev/stack/prerequisites');
 
+// The seed schedules its open houses in the process's zone, which must be the browser's.
+process.env.TZ = 'America/Chicago';
+
 module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
@@ -14,7 +17,7 @@ module.exports = defineConfig({
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    timezoneId: 'America/Chicago',
+    timezoneId: process.env.TZ,
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',

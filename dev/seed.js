@@ -112,7 +112,8 @@ async function seedFollowUps(client, apiUrl, openHouse) {
 }
 
 /** Fills a new Premium account through the API, and resolves to the records that it created. */
-async function seedAccount(client, apiUrl, timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone) {
+async function seedAccount(client, apiUrl) {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   await client.request('PATCH', '/account', {
     brokerage: 'Larkspur Realty',
     phoneE164: '+15125550100',

@@ -38,7 +38,7 @@ const test = baseTest.extend({
   /** A Premium account with the demo data: `{ client, listings, openHouses: { past, live, upcoming }, … }`. */
   async demo({ createAgent, stack }, use) {
     const client = await createAgent({ isPremium: true });
-    await use({ client, ...(await seedAccount(client, stack.apiUrl, 'America/Chicago')) });
+    await use({ client, ...(await seedAccount(client, stack.apiUrl)) });
   },
 
   /**
