@@ -87,16 +87,12 @@ test('open houses of a new agent', async ({ createAgent, openApp }) => {
   await scrollToText(page, 'Use the suggested template');
   await captureScreen(page, 'open-house-editor-suggestions');
   await page.context().setOffline(true);
+
   await clickButton(page, 'Create open house');
   await expect(page.getByText('No QR code yet')).toBeVisible();
   await captureScreen(page, 'open-house-offline');
 
-  const { startsAt } = await client.createOpenHouse(listing, {
-    startsAt: new Date(),
-    endsAt: new Date(Date.now() + 60_000),
-  });
-  await client.createOpenHouse(listing, { startsAt });
-  await client.createOpenHouse(listing, { startsAt });
+  await Promise.all([1, 2, 3].map(() => client.createOpenHouse(listing, { startsAt: new Date() })));
   await page.context().setOffline(false);
   await expect(page.getByRole('button', { name: 'Upgrade to Premium' })).toBeVisible();
   await captureScreen(page, 'open-house-refused', { sizes: ['small'] });

@@ -6,8 +6,9 @@ import { formatMoment, HOUR_MS } from './time';
 // These rules mirror FollowUpRules in server/internal/model, so that they also hold offline and before the end.
 const MAX_OVERDUE_MS = 72 * HOUR_MS;
 
-export function getFollowUpDueTime(openHouse) {
-  return openHouse.followUpRequestedAt
+/** The server forgets a request when an edit makes the open house live again. */
+function getDueTime(openHouse, isEnded) {
+  return isEnded && openHouse.followUpRequestedAt
     ? Date.parse(openHouse.followUpRequestedAt)
     : getEndTime(openHouse) + openHouse.sendDelayHours * HOUR_MS;
 }
@@ -32,9 +33,10 @@ function listEligibleAddresses({ openHouse, visitors, suppressedAddresses, quest
 export function summarizeFollowUps(input) {
   const { openHouse, messages, hasTemplate, isPremium, now } = input;
   const isEnded = getOpenHouseStatus(openHouse, now) === 'ended';
-  const dueTime = getFollowUpDueTime(openHouse);
+  const dueTime = getDueTime(openHouse, isEnded);
   // The server stores the plan at the end; until it has, the current plan decides.
-  const isEnabled = openHouse.endedAt || openHouse.followUpRequestedAt ? openHouse.isFollowUpEnabled : isPremium;
+  const isEnabled =
+    isEnded && (openHouse.endedAt || openHouse.followUpRequestedAt) ? openHouse.isFollowUpEnabled : isPremium;
   const isRequestPending = openHouse.syncState === 'pending' && Boolean(openHouse.followUpRequestedAt);
 
   const messagesByAddress = new Map(messages.map((message) => [message.recipient, message]));
@@ -123,12 +125,11 @@ export function describeEmailsAtEnd(summary, timeZone, now) {
 /** Says, for the editor, when the follow-ups of a Premium agent's `openHouse` go out. */
 export function describePlannedFollowUps(openHouse, now) {
   if (openHouse.isFollowUpCancelled) return 'You cancelled the follow-ups for this open house.';
-  if (openHouse.endedAt && !openHouse.isFollowUpEnabled) return 'Follow-ups wait until you send them.';
-  const dueTime = getFollowUpDueTime(openHouse);
+  const isEnded = getOpenHouseStatus(openHouse, now) === 'ended';
+  if (isEnded && openHouse.endedAt && !openHouse.isFollowUpEnabled) return 'Follow-ups wait until you send them.';
+  const dueTime = getDueTime(openHouse, isEnded);
   if (now - dueTime > MAX_OVERDUE_MS) return 'Any unsent follow-ups wait until you send them.';
   if (dueTime <= now) return 'Any unsent follow-ups go out as soon as you save.';
   const sentence = `Follow-ups go out ${formatMoment(dueTime, openHouse.timeZone, now)}.`;
-  return getOpenHouseStatus(openHouse, now) === 'ended'
-    ? sentence
-    : `${sentence} The wait starts when you tap End, or 2 hours after the end time.`;
+  return isEnded ? sentence : `${sentence} The wait starts when you tap End, or 2 hours after the end time.`;
 }

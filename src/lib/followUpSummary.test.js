@@ -61,6 +61,12 @@ test.each([
     false,
   ],
   ['an upgrade after the end', { openHouse: { ...ended, isFollowUpEnabled: false } }, 'notRequested', true],
+  [
+    'an edit that makes it live again',
+    { openHouse: { ...live, endedAt: getTimestamp(-1), isFollowUpEnabled: false } },
+    'scheduled',
+    false,
+  ],
   ['a cancellation', { openHouse: { ...ended, isFollowUpCancelled: true } }, 'cancelled', true],
   ['over 72 hours overdue', { openHouse: overdue }, 'held', true],
   [

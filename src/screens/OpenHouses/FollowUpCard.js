@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import Figure from './Figure';
 import useFollowUpInput from './useFollowUpInput';
+import useRenderTime from './useRenderTime';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import IconTile from '../../components/ui/IconTile';
 import useFeedback from '../../hooks/useFeedback';
-import useNow from '../../hooks/useNow';
-import { useClock } from '../../hooks/useRuntime';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import useWrite from '../../hooks/useWrite';
 import { describeFollowUps, summarizeFollowUps } from '../../lib/followUpSummary';
@@ -33,12 +32,10 @@ const FAILURE_TILE = { icon: 'alert-circle-outline', tone: 'danger' };
 export default function FollowUpCard({ openHouse }) {
   const navigation = useNavigation();
   const write = useWrite();
-  const clock = useClock();
   const isOnline = useIsOnline();
   const { confirm } = useFeedback();
   const input = useFollowUpInput(openHouse);
-  // The last tick can precede an End or a request that was just made.
-  const now = Math.max(useNow(), clock.getTime());
+  const now = useRenderTime();
   if (!input) return null;
 
   const recordId = openHouse.id;

@@ -10,7 +10,7 @@ import TextField from '../../components/ui/TextField';
 import { MAX_SEND_DELAY_HOURS } from '../../constants/limits';
 import { useIsPremium } from '../../hooks/useAgent';
 import useNow from '../../hooks/useNow';
-import { useCollection } from '../../hooks/useRecords';
+import { useCollection, useRecord } from '../../hooks/useRecords';
 import { describePlannedFollowUps } from '../../lib/followUpSummary';
 import { SUGGESTED_ID } from '../../lib/openHouseDraft';
 import { compareNewestFirst } from '../../lib/time';
@@ -32,6 +32,10 @@ export default function FollowUpFields({ draft, openHouse, delayError, delayRef,
     ...templates.map(({ id, name, subject }) => ({ value: id, label: name || subject, description: name && subject })),
     NO_TEMPLATE_OPTION,
   ];
+  const questionSet = useRecord('questionSets', openHouse.questionSetId);
+  const asksAboutAgent =
+    openHouse.questionSetId === SUGGESTED_ID ||
+    questionSet?.questions.some((question) => question.semanticType === 'has_buyer_agent');
   const hasDelay = sendDelayHours !== undefined;
 
   const renderStepButton = (icon, label, step, limit) => (
@@ -83,7 +87,11 @@ export default function FollowUpFields({ draft, openHouse, delayError, delayRef,
           />
           <SwitchRow
             label="Skip visitors who have an agent"
-            description="Goes by their answer on the sign-in form."
+            description={
+              asksAboutAgent
+                ? 'Goes by their answer on the sign-in form.'
+                : 'Needs the suggested question about working with an agent, which this form doesn’t ask.'
+            }
             value={draft.skipsRepresentedVisitors}
             onValueChange={(skipsRepresentedVisitors) => onChange({ skipsRepresentedVisitors })}
           />

@@ -18,6 +18,8 @@ import { formatSchedule } from '../../lib/openHouse';
 import { formatCount, joinDetails } from '../../lib/text';
 import common from '../../styles/common';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export default memo(function LiveOpenHouseCard({ openHouse, isTourTarget }) {
   const navigation = useNavigation();
   const now = useNow();
@@ -25,7 +27,8 @@ export default memo(function LiveOpenHouseCard({ openHouse, isTourTarget }) {
   const street = getStreet(useRecord('listings', openHouse.listingId));
   const cover = useCoverPhoto(openHouse.listingId);
   const visitors = useRecordsByOpenHouse('visitors')?.get(openHouse.id);
-  const details = joinDetails(formatSchedule(openHouse, now), visitors && formatCount(visitors.length, 'visitor'));
+  const visitorText = visitors && formatCount(visitors.length, 'visitor').replace(' ', NO_BREAK_SPACE);
+  const details = joinDetails(formatSchedule(openHouse, now), visitorText);
   const button = <StartKioskButton openHouse={openHouse} />;
 
   return (

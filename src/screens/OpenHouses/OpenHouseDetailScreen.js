@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 
 import OpenHouseMenu from './OpenHouseMenu';
 import OpenHouseOverview from './OpenHouseOverview';
-import RowSeparator from './RowSeparator';
+import useRenderTime from './useRenderTime';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
@@ -10,7 +10,6 @@ import Header from '../../components/ui/Header';
 import IconTile from '../../components/ui/IconTile';
 import Screen from '../../components/ui/Screen';
 import Skeleton from '../../components/ui/Skeleton';
-import useNow from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import useRefresh from '../../hooks/useRefresh';
 import { getStreet } from '../../lib/listing';
@@ -20,9 +19,6 @@ import useListPadding from '../../styles/useListPadding';
 import LeadCard from '../Leads/LeadCard';
 import useLeadRows from '../Leads/useLeadRows';
 
-// A new visitor appears above the first row, and must not push the overview out of sight.
-const SCROLL_ANCHORING = { disabled: true };
-
 const renderLead = ({ item }) => <LeadCard row={item} variant="openHouse" />;
 
 export default function OpenHouseDetailScreen({ route }) {
@@ -30,7 +26,7 @@ export default function OpenHouseDetailScreen({ route }) {
   const openHouse = useRecord('openHouses', openHouseId);
   const listing = useRecord('listings', openHouse?.listingId);
   const rows = useLeadRows({ openHouseId });
-  const now = useNow();
+  const now = useRenderTime();
   const listPadding = useListPadding();
   const refreshProps = useRefresh();
 
@@ -55,15 +51,13 @@ export default function OpenHouseDetailScreen({ route }) {
       <Header title={getStreet(listing)} subtitle={formatSchedule(openHouse, now)}>
         <OpenHouseMenu openHouse={openHouse} title={getStreet(listing)} hasVisitors={rows?.length > 0} now={now} />
       </Header>
-      <FlashList
+      <FlatList
         data={rows}
         renderItem={renderLead}
         keyExtractor={(row) => row.id}
         ListHeaderComponent={<OpenHouseOverview openHouse={openHouse} listing={listing} status={status} />}
         ListEmptyComponent={emptyList}
-        ItemSeparatorComponent={RowSeparator}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        contentContainerStyle={listPadding}
+        contentContainerStyle={[common.stack, listPadding]}
         {...refreshProps}
       />
     </Screen>

@@ -81,8 +81,8 @@ export default function OpenHouseOverview({ openHouse, listing, status }) {
 }
 
 const styles = StyleSheet.create({
-  overview: { paddingBottom: SPACING.xs },
-  action: { flexGrow: 1, flexBasis: 140 },
+  overview: { marginBottom: -SPACING.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
   heading: { flex: 1, paddingTop: 0 },
   addButton: { paddingHorizontal: SPACING.xs },
 });

@@ -1,33 +1,29 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { FlatList } from 'react-native';
 
 import LiveOpenHouseCard from './LiveOpenHouseCard';
 import OpenHouseCard from './OpenHouseCard';
 import OpenHousesEmptyState from './OpenHousesEmptyState';
-import RowSeparator from './RowSeparator';
+import useRenderTime from './useRenderTime';
 import FirstSyncState from '../../components/FirstSyncState';
 import TourTarget from '../../components/TourTarget';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import Screen from '../../components/ui/Screen';
 import SectionLabel from '../../components/ui/SectionLabel';
-import useNow from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useRecords';
 import useRefresh from '../../hooks/useRefresh';
 import { groupByStatus } from '../../lib/openHouse';
 import { formatNumber, joinDetails } from '../../lib/text';
+import common from '../../styles/common';
 import useListPadding from '../../styles/useListPadding';
-
-// An open house that goes live appears above the first row, and must not be scrolled out of sight.
-const SCROLL_ANCHORING = { disabled: true };
 
 export default function OpenHousesScreen({ navigation }) {
   const openHouses = useCollection('openHouses');
-  const now = useNow();
+  const now = useRenderTime();
   const listPadding = useListPadding();
   const refreshProps = useRefresh();
-  const groups = useMemo(() => groupByStatus(openHouses.values(), now), [now, openHouses]);
-  const items = useMemo(() => buildItems(groups), [groups]);
+  const groups = groupByStatus(openHouses.values(), now);
+  const items = buildItems(groups);
 
   return (
     <Screen>
@@ -47,14 +43,11 @@ export default function OpenHousesScreen({ navigation }) {
           <OpenHousesEmptyState />
         </FirstSyncState>
       ) : (
-        <FlashList
+        <FlatList
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.label ?? item.openHouse.id}
-          getItemType={(item) => item.type}
-          ItemSeparatorComponent={RowSeparator}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          contentContainerStyle={listPadding}
+          contentContainerStyle={[common.stack, listPadding]}
           {...refreshProps}
         />
       )}

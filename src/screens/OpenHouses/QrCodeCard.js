@@ -6,9 +6,8 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import IconTile from '../../components/ui/IconTile';
 import { SPACING, TABLET_MIN_WIDTH } from '../../constants/theme';
-import useFeedback from '../../hooks/useFeedback';
+import useLinkActions from '../../hooks/useLinkActions';
 import usePrintSign from '../../hooks/usePrintSign';
-import { useServices } from '../../hooks/useRuntime';
 import { useIsOnline, usePublicUrl } from '../../hooks/useSyncStatus';
 import { getSignInUrl } from '../../lib/openHouse';
 import common from '../../styles/common';
@@ -19,12 +18,11 @@ const ROW_CODE_SIZE = 172;
 const LARGE_CODE_SIZE = 232;
 
 export default function QrCodeCard({ openHouse, listing, onShow }) {
-  const { share } = useServices();
-  const { showToast } = useFeedback();
   const printSign = usePrintSign();
   const isOnline = useIsOnline();
   const { width, fontScale } = useWindowDimensions();
   const url = getSignInUrl(openHouse, usePublicUrl());
+  const { copyLink } = useLinkActions(url);
 
   if (!url) {
     return (
@@ -40,11 +38,6 @@ export default function QrCodeCard({ openHouse, listing, onShow }) {
         </View>
       </Card>
     );
-  }
-
-  async function copyLink() {
-    await share.copyText(url);
-    showToast('Sign-in link copied');
   }
 
   const isRow = width / fontScale >= ROW_MIN_WIDTH;

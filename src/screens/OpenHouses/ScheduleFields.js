@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/ui/AppText';
 import SelectField from '../../components/ui/SelectField';
@@ -9,6 +9,8 @@ import { changeDate, changeEndTime, changeStartTime, describeDuration } from '..
 import { formatDate, formatTime, formatWeekday, getDeviceTimeZone, getRelativeDayName } from '../../lib/time';
 import common from '../../styles/common';
 
+// Below this width, in unscaled points, two times do not fit side by side.
+const TIME_ROW_MIN_WIDTH = 340;
 const PICKERS = {
   date: { title: 'Date', mode: 'date', timeField: 'startTime', applyChange: changeDate },
   start: { title: 'Start time', mode: 'time', timeField: 'startTime', applyChange: changeStartTime },
@@ -20,6 +22,8 @@ export default function ScheduleFields({ schedule, onChange }) {
   const now = useNow();
   const [deviceTimeZone] = useState(getDeviceTimeZone);
   const [visiblePicker, setVisiblePicker] = useState(null);
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeRow = width / fontScale >= TIME_ROW_MIN_WIDTH;
   const { startTime, endTime, timeZone } = schedule;
   const dayName = getRelativeDayName(startTime, timeZone, now) ?? formatWeekday(startTime, timeZone);
 
@@ -37,20 +41,20 @@ export default function ScheduleFields({ schedule, onChange }) {
         onPress={() => openPicker('date')}
       />
       <View style={styles.times}>
-        <View style={common.fieldRow}>
+        <View style={hasTimeRow ? common.fieldRow : common.stack}>
           <SelectField
             label="Starts"
             value={formatTime(startTime, timeZone)}
             icon="time-outline"
             onPress={() => openPicker('start')}
-            style={common.grow}
+            style={hasTimeRow && common.grow}
           />
           <SelectField
             label="Ends"
             value={formatTime(endTime, timeZone)}
             icon="time-outline"
             onPress={() => openPicker('end')}
-            style={common.grow}
+            style={hasTimeRow && common.grow}
           />
         </View>
         <AppText variant="secondary">{describeDuration(schedule, deviceTimeZone)}</AppText>
