@@ -5,8 +5,7 @@ import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import SwitchRow from '../../components/ui/SwitchRow';
-import useFeedback from '../../hooks/useFeedback';
-import { useServices } from '../../hooks/useRuntime';
+import useLinkActions from '../../hooks/useLinkActions';
 import { usePublicUrl, useSyncStatus } from '../../hooks/useSyncStatus';
 import useWrite from '../../hooks/useWrite';
 import { getPageUrl } from '../../lib/listing';
@@ -20,21 +19,13 @@ function getNotice({ pagePublished }, url, isChangeDelayed) {
 
 export default function PropertyPageCard({ listing }) {
   const write = useWrite();
-  const { share, system } = useServices();
-  const { showToast } = useFeedback();
   const url = getPageUrl(listing, usePublicUrl());
+  const { copyLink, shareLink, openLink } = useLinkActions(url, listing.address);
   const isChangeDelayed = useSyncStatus(
     ({ isOnline, mutations }) =>
       !isOnline && mutations.some(({ recordId, body }) => recordId === listing.id && body?.pagePublished !== undefined),
   );
   const notice = getNotice(listing, url, isChangeDelayed);
-
-  const runAction = (action) => action().catch(() => showToast('That didn’t work. Please try again.', 'danger'));
-  const actions = [
-    { label: 'Copy link', icon: 'copy-outline', run: () => share.copyText(url).then(() => showToast('Link copied')) },
-    { label: 'Share', icon: 'share-outline', run: () => share.shareLink(url, listing.address) },
-    { label: 'View', icon: 'open-outline', run: () => system.openUrl(url) },
-  ];
 
   return (
     <Card style={common.stack}>
@@ -55,15 +46,9 @@ export default function PropertyPageCard({ listing }) {
             {url}
           </AppText>
           <View style={common.wrap}>
-            {actions.map(({ run, ...buttonProps }) => (
-              <Button
-                key={buttonProps.label}
-                variant="tinted"
-                onPress={() => runAction(run)}
-                style={styles.action}
-                {...buttonProps}
-              />
-            ))}
+            <Button label="Copy link" icon="copy-outline" variant="tinted" onPress={copyLink} style={styles.action} />
+            <Button label="Share" icon="share-outline" variant="tinted" onPress={shareLink} style={styles.action} />
+            <Button label="View" icon="open-outline" variant="tinted" onPress={openLink} style={styles.action} />
           </View>
         </>
       ) : null}
