@@ -1,6 +1,6 @@
 const { HOUR_MS } = require('../../dev/stack/agentClient');
 const { captureScreen, MAIN_SIZES } = require('../support/capture');
-const { clickButton, expect, fillField, test } = require('../support/fixtures');
+const { clickButton, expect, fillField, openTab, test } = require('../support/fixtures');
 const { enterPin, fillContact, openKiosk } = require('../support/kiosk');
 
 const QUESTIONS = [
@@ -18,6 +18,10 @@ async function createOpenHouse(client, { listing, questions = QUESTIONS, ...fiel
   });
 }
 
+const getTomorrowSchedule = () => ({
+  startsAt: new Date(Date.now() + 24 * HOUR_MS),
+  endsAt: new Date(Date.now() + 27 * HOUR_MS),
+});
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 test('form', async ({ createAgent, openApp }) => {
@@ -31,7 +35,7 @@ test('form', async ({ createAgent, openApp }) => {
   await fillField(page, 'Phone', '5125550147');
   await waitForText(page, 'Did you mean');
   await clickButton(page, 'Sign in');
-  await page.getByText('Welcome to').scrollIntoViewIfNeeded();
+  await page.getByText('Offline – saving on device').scrollIntoViewIfNeeded();
   await captureScreen(page, 'kiosk-form-offline-error', { sizes: ['small'] });
 
   await page.getByRole('button', { name: /^Country/ }).click();
@@ -44,7 +48,6 @@ test('form', async ({ createAgent, openApp }) => {
   await page.clock.fastForward(45_000);
   await waitForText(page, 'Still there?');
   await captureScreen(page, 'kiosk-abandoned');
-  await clickButton(page, 'I’m still here');
 });
 
 test('thank-you', async ({ createAgent, openApp }) => {
@@ -68,8 +71,7 @@ test('practice run with long content', async ({ createAgent, openApp }) => {
       options: index % 2 === 0 ? options : [],
     })),
     notice: 'The host represents the seller. Cameras are in use on this property.',
-    startsAt: new Date(Date.now() + 24 * HOUR_MS),
-    endsAt: new Date(Date.now() + 27 * HOUR_MS),
+    ...getTomorrowSchedule(),
   });
   const page = await openKiosk(openApp, client, openHouse, { isPractice: true });
   await waitForText(page, 'Practice – nothing is saved');
@@ -122,4 +124,30 @@ test('PIN and reset', async ({ createAgent, openApp }) => {
   await clickButton(page, 'Email me a code');
   await waitForText(page, 'Code sent');
   await captureScreen(page, 'kiosk-pin-reset-code');
+});
+
+test('first start', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  await createOpenHouse(client, getTomorrowSchedule());
+  const page = await openApp(client);
+  await openTab(page, 'Open Houses');
+  await page.getByText('48 Ridgeline Terrace').last().click();
+  await clickButton(page, 'Start kiosk');
+  await captureScreen(page, 'kiosk-early-start');
+
+  await clickButton(page, 'Practice run');
+  await waitForText(page, 'Choose a 4-digit PIN');
+  await captureScreen(page, 'kiosk-pin-setup');
+  await enterPin(page);
+  await enterPin(page);
+  await waitForText(page, 'Keep visitors in Doorbook');
+  await captureScreen(page, 'kiosk-pinning-tip');
+});
+
+test('PIN setting', async ({ createAgent, openApp }) => {
+  const page = await openApp(await createAgent());
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Kiosk PIN/ }).click();
+  await waitForText(page, 'Choose a 4-digit PIN');
+  await captureScreen(page, 'kiosk-pin-setting', { sizes: ['small'] });
 });

@@ -11,6 +11,7 @@ const HEIGHT = 48;
 /** One answer to a question. `role` is radio or checkbox. A long label wraps. */
 export default function ChoiceButton({ label, role, isSelected, onPress, style }) {
   const styles = useThemedStyles(createStyles);
+  const isCheckbox = role === 'checkbox';
   const color = isSelected ? 'accent' : 'textSecondary';
 
   return (
@@ -19,10 +20,16 @@ export default function ChoiceButton({ label, role, isSelected, onPress, style }
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, isSelected && styles.selected, pressed && common.pressed, style]}
+      style={({ pressed }) => [
+        styles.button,
+        isCheckbox && styles.checkbox,
+        isSelected && styles.selected,
+        pressed && common.pressed,
+        style,
+      ]}
     >
-      {role === 'checkbox' && <Icon name={isSelected ? 'checkbox' : 'square-outline'} size={18} color={color} />}
-      <AppText variant="strong" color={color} style={[common.shrink, common.centerText]}>
+      {isCheckbox && <Icon name={isSelected ? 'checkbox' : 'square-outline'} size={18} color={color} />}
+      <AppText variant="strong" color={color} style={[common.shrink, !isCheckbox && common.centerText]}>
         {label}
       </AppText>
     </Pressable>
@@ -38,12 +45,13 @@ const createStyles = ({ colors }) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 6,
-      paddingHorizontal: 14,
+      gap: SPACING.sm,
+      paddingHorizontal: 10,
       paddingVertical: SPACING.sm,
       borderRadius: HEIGHT / 2,
       borderWidth: 1,
       borderColor: colors.outline,
     },
+    checkbox: { justifyContent: 'flex-start', paddingHorizontal: SPACING.lg },
     selected: { borderColor: colors.primary, backgroundColor: colors.tint },
   });

@@ -7,6 +7,7 @@ import navigationRef from './navigationRef';
 import RouteStack from './RouteStack';
 import { useAgent } from '../hooks/useAgent';
 import useBackHandler from '../hooks/useBackHandler';
+import { usePurchaseResend } from '../hooks/usePurchaseQueue';
 import { cachePinHash } from '../redux/actions/kioskActions';
 import KioskExitScreen from '../screens/Kiosk/KioskExitScreen';
 import KioskFormScreen from '../screens/Kiosk/KioskFormScreen';
@@ -34,6 +35,7 @@ export default function KioskNavigator() {
   const { kioskPinHash } = useAgent();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useBackHandler(goBackWithinKiosk);
+  usePurchaseResend();
 
   useEffect(() => {
     if (kioskPinHash) dispatch(cachePinHash(kioskPinHash));

@@ -49,7 +49,7 @@ export default function ExitSummary({ unsentCount, switchTargets, onSwitch, onEx
       </Card>
       {switchTargets.length > 0 && (
         <>
-          <SectionLabel label="This open house is over" note="Live now" />
+          <SectionLabel label="Another open house is live" />
           <RowGroup>
             {switchTargets.map((openHouse) => (
               <SwitchTargetRow key={openHouse.id} openHouse={openHouse} onPress={() => onSwitch(openHouse)} />

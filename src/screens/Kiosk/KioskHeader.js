@@ -20,6 +20,6 @@ export default function KioskHeader() {
 }
 
 const styles = StyleSheet.create({
-  photo: { minHeight: 228 },
-  caption: { paddingHorizontal: SPACING.xl, paddingBottom: RADIUS.sheet + SPACING.md },
+  photo: { minHeight: 216 },
+  caption: { paddingTop: 68, paddingHorizontal: SPACING.xl, paddingBottom: RADIUS.sheet + SPACING.md },
 });

@@ -57,14 +57,14 @@ export default function KioskLayout({ ref, children }) {
             {!isWide && <KioskHeader />}
             <View style={[styles.content, isWide ? styles.wideSheet : styles.narrowSheet, padding]}>
               <View style={styles.column}>
-                {isWide && (
-                  <View>
+                <View>
+                  {isWide && (
                     <AppText variant="title" role="heading">
                       Please sign in
                     </AppText>
-                    <AppText color="textSecondary">Your name, and an email or a phone number.</AppText>
-                  </View>
-                )}
+                  )}
+                  <AppText color="textSecondary">Your name, and an email or a phone number.</AppText>
+                </View>
                 {children}
               </View>
             </View>
@@ -86,5 +86,5 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.surface,
     },
     wideSheet: { justifyContent: 'center' },
-    column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center', gap: SPACING.lg },
+    column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center', gap: SPACING.md },
   });

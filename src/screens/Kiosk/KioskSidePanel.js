@@ -19,7 +19,7 @@ import { joinDetails } from '../../lib/text';
 import common from '../../styles/common';
 import { useThemedStyles } from '../../styles/useTheme';
 
-const DISPLAY_TITLE_MIN_WIDTH = 1000;
+const SPACIOUS_MIN_WIDTH = 1000;
 const DETAILS_MIN_HEIGHT = 600;
 const QR_CODE_SIZE = 128;
 
@@ -32,14 +32,22 @@ export default function KioskSidePanel() {
   const { name, brokerage } = useAgent();
   const publicUrl = usePublicUrl();
   const hasDetails = height >= DETAILS_MIN_HEIGHT;
+  const hasQrCode = hasDetails && !qrCodeProblem;
+  const isSpacious = width >= SPACIOUS_MIN_WIDTH;
   const facts = listing && joinDetails(formatPrice(listing.price), formatFacts(listing));
   const margin = Math.max(insets.left, SPACING.xxxl);
 
   return (
     <KioskPhoto style={styles.panel}>
       <KioskToolbar margin={margin} onBack={useFormBackAction()} />
-      <PhotoScrim style={[styles.caption, { paddingLeft: margin, paddingBottom: insets.bottom + SPACING.xxxl }]}>
-        {hasDetails && !qrCodeProblem && (
+      <PhotoScrim
+        style={[
+          styles.caption,
+          !hasQrCode && styles.longFade,
+          { paddingLeft: margin, paddingBottom: insets.bottom + SPACING.xxxl },
+        ]}
+      >
+        {hasQrCode && (
           <View style={[common.row, styles.qrCodeCard]}>
             <QrCode url={getSignInUrl(openHouse, publicUrl)} size={QR_CODE_SIZE} />
             <View style={common.grow}>
@@ -51,9 +59,9 @@ export default function KioskSidePanel() {
           </View>
         )}
         <View style={styles.home}>
-          <WelcomeTitle variant={width >= DISPLAY_TITLE_MIN_WIDTH ? 'display' : 'title'} />
+          <WelcomeTitle variant={isSpacious ? 'display' : 'title'} />
           {facts ? (
-            <AppText color="onPhoto" style={styles.facts}>
+            <AppText color="onPhoto" style={isSpacious && styles.facts}>
               {facts}
             </AppText>
           ) : null}
@@ -82,6 +90,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     panel: { width: '46%' },
     caption: { gap: SPACING.xl, paddingRight: SPACING.xxxl },
+    longFade: { paddingTop: 140 },
     qrCodeCard: { maxWidth: 360, padding: SPACING.sm, borderRadius: RADIUS.card, backgroundColor: colors.photoControl },
     home: { gap: 6 },
     facts: { fontSize: 18, lineHeight: 24 },
