@@ -25,7 +25,7 @@ test('settings, profile and CRM connection', async ({ demo, openApp }) => {
   await clickButton(page, 'Back');
 
   await openRow(page, 'CRM connection');
-  await captureState(page, 'Send a test lead', 'crm-empty');
+  await captureState(page, 'Never retype a lead', 'crm-empty');
   await fillField(page, 'CRM lead email address', generateEmail());
   await clickButton(page, 'Send a test lead');
   await captureState(page, 'Test lead sent', 'crm-connected', { sizes: ['small'] });

@@ -16,11 +16,12 @@ import useNow from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getPlanName } from '../../lib/billing';
+import { IDENTITY_PROVIDERS } from '../../lib/identityProviders';
 import { isPremium } from '../../lib/plan';
 import { getSyncState, SYNC_STATES } from '../../lib/syncSummary';
 import { startTour } from '../../redux/actions/tourActions';
 
-const LOGIN_METHOD_NAMES = { password: 'Email', google: 'Google', apple: 'Apple' };
+const getLoginMethodName = (method) => IDENTITY_PROVIDERS.find(({ id }) => id === method)?.label ?? 'Email';
 
 function getCrmStatus(agent, now) {
   if (!isPremium(agent, now)) return 'Premium';
@@ -66,7 +67,7 @@ export default function SettingsScreen({ navigation }) {
             'LoginMethods',
             'link-outline',
             'Sign-in methods',
-            agent.loginMethods.map((method) => LOGIN_METHOD_NAMES[method]).join(', '),
+            agent.loginMethods.map(getLoginMethodName).join(', '),
           )}
           <ListRow
             icon="at-outline"
@@ -77,7 +78,7 @@ export default function SettingsScreen({ navigation }) {
           {renderLink(
             'ChangePassword',
             'lock-closed-outline',
-            agent.loginMethods.includes('password') ? 'Change password' : 'Add a password',
+            agent.loginMethods.includes('password') ? 'Change password' : 'Set a password',
           )}
         </RowGroup>
         <SectionLabel label="This device" />

@@ -83,7 +83,7 @@ export default function PaywallScreen({ navigation, route }) {
               />
               <RestoreButton purchases={purchases} />
               <AppText variant="secondary" style={common.centerText}>
-                Renews automatically until you cancel in your store account.
+                Renews until you cancel in your store account.
               </AppText>
             </>
           )}
