@@ -6,7 +6,8 @@ import { hashPin } from '../src/lib/kioskPin';
 
 export const KIOSK_PIN = '2468';
 
-export const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+/** Does not await the handler, which may be waiting for a dialog. */
+export const pressButton = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 export const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 export const advanceTimers = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
@@ -17,7 +18,7 @@ export function fillContact() {
 }
 
 export async function enterPin(pin = KIOSK_PIN) {
-  for (const digit of pin) await act(async () => fireEvent.press(screen.getByLabelText(digit)));
+  for (const digit of pin) await act(async () => void fireEvent.press(screen.getByLabelText(digit)));
 }
 
 /**

@@ -75,7 +75,7 @@ test('shows the thank-you only after the write is durable', async () => {
   });
   fillContact();
 
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  await pressButton('Sign in');
   expect(screen.queryByText('Thank you, Maya')).toBeNull();
   await act(async () => finishWrite());
 
