@@ -25,7 +25,12 @@ async function submitSignIn(page, visitor) {
   await expect(page.getByText(/^Thank you/)).toBeVisible();
 }
 
-test('takes an agent from sign-up to followed-up, exported leads', async ({ browser, openApp, stack, waitForEmail }) => {
+test('takes an agent from sign-up to followed-up, exported leads', async ({
+  browser,
+  openApp,
+  stack,
+  waitForEmail,
+}) => {
   test.slow();
   const email = generateEmail();
   const kioskVisitor = { firstName: 'Maya', lastName: 'Okafor', email: generateEmail() };
@@ -47,7 +52,10 @@ test('takes an agent from sign-up to followed-up, exported leads', async ({ brow
   await test.step('add a listing with a photo', async () => {
     await clickButton(tablet, 'Add listing');
     await clickButton(tablet, 'Add photos');
-    const [chooser] = await Promise.all([tablet.waitForEvent('filechooser'), clickButton(tablet, 'Choose from library')]);
+    const [chooser] = await Promise.all([
+      tablet.waitForEvent('filechooser'),
+      clickButton(tablet, 'Choose from library'),
+    ]);
     await chooser.setFiles(getSamplePhotoPath('modern-exterior'));
     await expect(tablet.getByText('Photos · 1 of 30')).toBeVisible();
     await fillField(tablet, 'Address', '48 Ridgeline Terrace, Austin');
@@ -68,6 +76,7 @@ test('takes an agent from sign-up to followed-up, exported leads', async ({ brow
   const signInUrl = await test.step('schedule an open house and start the kiosk', async () => {
     await openTab(tablet, 'Open Houses');
     await clickButton(tablet, 'Create an open house');
+    await tablet.getByRole('radio', { name: 'Right away' }).click();
     await clickButton(tablet, 'Create open house');
     const url = await scanQrCode(tablet.getByRole('img', { name: 'Sign-in QR code' }));
     await clickButton(tablet, 'Start kiosk');

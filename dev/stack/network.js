@@ -1,14 +1,20 @@
-const { once } = require('node:events');
+const { randomInt } = require('node:crypto');
 const net = require('node:net');
 const { setTimeout: delay } = require('node:timers/promises');
 
 const POLL_INTERVAL_MS = 100;
+const FIRST_PORT = 20_000;
+const PORT_COUNT = 12_000;
 
+let lastPort = FIRST_PORT + randomInt(PORT_COUNT);
+
+/** Picks below the ephemeral range, where an outgoing connection cannot take the port before its server binds it. */
 async function findFreePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
+  let port;
+  do {
+    lastPort = FIRST_PORT + ((lastPort + 1 - FIRST_PORT) % PORT_COUNT);
+    port = lastPort;
+  } while (await isPortOpen('127.0.0.1', port));
   return port;
 }
 
