@@ -40,7 +40,7 @@ export default function DeletionSummary() {
           icon="link-outline"
           tone="neutral"
           label="Your links and QR codes"
-          description="Pages, reports and printed signs stop working"
+          description="Pages, reports and signs stop working"
         />
       </RowGroup>
       <SectionLabel label="Before you go" />

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import ReauthenticationSheet from './ReauthenticationSheet';
 import useAccountRequest from './useAccountRequest';
 import useReauthentication from './useReauthentication';
@@ -69,6 +71,7 @@ export default function LoginMethodsScreen({ navigation }) {
         aria-label={`${action} ${label}`}
         variant={isLinked ? 'plain' : 'tinted'}
         isBusy={busyName === id}
+        style={styles.action}
         onPress={() => runRequest(id, () => (isLinked ? unlinkProvider(provider) : linkProvider(provider)))}
       />
     );
@@ -107,3 +110,7 @@ export default function LoginMethodsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { minWidth: 80 },
+});

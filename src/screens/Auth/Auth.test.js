@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAgent } from '../../../test/records';
+import { buildAgent, buildListing, buildOpenHouse, buildVisitor, getTimestamp } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { buildErrorResponse } from '../../../test/server.fake';
+import { generateId } from '../../lib/ids';
 import { computeCodeChallenge } from '../../lib/pkce';
+import { createOutbox } from '../../sync/outbox';
 
 const PASSWORD = 'Tr4ck-Leads!';
 const EMAIL = 'dana@larkspur.example';
@@ -110,6 +112,30 @@ describe('login', () => {
 
     expect(await screen.findByRole('tab', { name: 'Listings' })).toBeOnTheScreen();
     expect(listRequests(server, '/auth/login')[0].body).toEqual({ email: agent.email, password: PASSWORD });
+  });
+
+  test('says how many visitors wait on the device of an expired session', async () => {
+    const { agent, services, restartApp } = await renderApp();
+    const openHouse = buildOpenHouse(buildListing());
+    const outbox = createOutbox({
+      agentId: agent.id,
+      storage: services.storage,
+      clock: { getTimestamp },
+      generateId,
+      onChange: jest.fn(),
+    });
+    await outbox.enqueueMutations(
+      [buildVisitor(openHouse), buildVisitor(openHouse)].map(({ id, ...body }) => ({
+        type: 'putVisitor',
+        recordId: id,
+        body,
+      })),
+    );
+    services.secureStorage.items.clear();
+
+    await restartApp();
+
+    expect(screen.getByText(/2 visitors are safe on this device/)).toBeOnTheScreen();
   });
 
   test('requests a reset link for the typed email', async () => {

@@ -13,6 +13,8 @@ import common from '../../styles/common';
 import { useThemedStyles } from '../../styles/useTheme';
 
 const FORM_WIDTH = 460;
+// A taller hero would crop the house in the photo.
+const MAX_HERO_HEIGHT_RATIO = 1.1;
 // Keeps the meter and the submit button above the keyboard.
 const KEYBOARD_CLEARANCE = 140;
 
@@ -29,28 +31,30 @@ export default function AuthLayout({ title, children }) {
     <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left }]}>
       <StatusBar style="light" />
       {isWide && <AuthHero style={common.fill} />}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.scroller, isWide && { maxWidth: FORM_WIDTH + insets.right }]}
-        contentContainerStyle={[styles.content, { paddingRight: insets.right }]}
-      >
-        {!isWide && <AuthHero style={styles.hero} />}
-        <View style={[!isWide && styles.panel, { paddingBottom: insets.bottom }]}>
-          <View style={styles.form}>
-            <View style={styles.titleRow}>
-              {canGoBack && (
-                <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} style={styles.back} />
-              )}
-              <AppText variant="figure" role="heading" style={common.grow}>
-                {title}
-              </AppText>
+      <View style={isWide ? { width: FORM_WIDTH + insets.right } : common.grow}>
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={[styles.content, isWide && styles.centered, { paddingRight: insets.right }]}
+        >
+          {!isWide && <AuthHero style={[styles.hero, { maxHeight: width * MAX_HERO_HEIGHT_RATIO }]} />}
+          <View style={[!isWide && styles.panel, { paddingBottom: insets.bottom }]}>
+            <View style={styles.form}>
+              <View style={styles.titleRow}>
+                {canGoBack && (
+                  <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} style={styles.back} />
+                )}
+                <AppText variant="figure" role="heading" style={common.grow}>
+                  {title}
+                </AppText>
+              </View>
+              {children}
             </View>
-            {children}
           </View>
-        </View>
-      </KeyboardAwareScrollView>
+        </KeyboardAwareScrollView>
+      </View>
     </View>
   );
 }
@@ -58,8 +62,9 @@ export default function AuthLayout({ title, children }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.brandGradient[0] },
-    scroller: { flexGrow: 1, flexShrink: 1, flexBasis: FORM_WIDTH, backgroundColor: colors.surface },
-    content: { flexGrow: 1, justifyContent: 'center' },
+    scroller: { flex: 1, backgroundColor: colors.surface },
+    content: { flexGrow: 1 },
+    centered: { justifyContent: 'center' },
     hero: { flexGrow: 1, minHeight: 132 },
     panel: {
       marginTop: -RADIUS.sheet,

@@ -7,6 +7,7 @@ import Spotlight from './Spotlight';
 import STEPS from './steps';
 import TourCard from './TourCard';
 import useTourLayout from './useTourLayout';
+import { GUTTER } from '../../constants/theme';
 import useBackHandler from '../../hooks/useBackHandler';
 import { getCardFrame } from '../../lib/tourLayout';
 import navigationRef from '../../navigation/navigationRef';
@@ -65,6 +66,5 @@ export default function TourOverlay() {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute' },
-  // Where the first step's card lands on a phone.
-  unmeasured: { left: 16, right: 16, bottom: 80, maxWidth: 400 },
+  unmeasured: { ...StyleSheet.absoluteFill, justifyContent: 'center', padding: GUTTER },
 });

@@ -8,9 +8,9 @@ export default [
   },
   {
     tab: 'OpenHouses',
-    targetNames: ['newOpenHouse', 'OpenHousesTab'],
+    targetNames: ['newOpenHouse'],
     title: 'Plan an open house',
-    message: 'Tap New, then pick the home, the time and the questions you want to ask.',
+    message: 'Each one starts here: pick the home, the time and the questions you want to ask.',
   },
   {
     tab: 'OpenHouses',

@@ -24,14 +24,16 @@ export default function useTourLayout(overlayRef, targetNames) {
 
   useEffect(() => {
     let isCurrent = true;
-    const timer = setInterval(async () => {
+    async function updateLayout() {
       const views = targetNames.flatMap((name) =>
         [...namesByView.keys()].filter((view) => namesByView.get(view) === name),
       );
       const newLayout = await measureLayout(overlayRef.current, views);
       if (!isCurrent || !newLayout) return;
       setLayout((oldLayout) => (JSON.stringify(oldLayout) === JSON.stringify(newLayout) ? oldLayout : newLayout));
-    }, MEASURE_INTERVAL_MS);
+    }
+    updateLayout();
+    const timer = setInterval(updateLayout, MEASURE_INTERVAL_MS);
     return () => {
       isCurrent = false;
       clearInterval(timer);
