@@ -23,12 +23,13 @@ export default function useTourLayout(overlayRef, targetNames) {
   const [layout, setLayout] = useState();
 
   useEffect(() => {
+    const overlay = overlayRef.current;
     let isCurrent = true;
     async function updateLayout() {
       const views = targetNames.flatMap((name) =>
         [...namesByView.keys()].filter((view) => namesByView.get(view) === name),
       );
-      const newLayout = await measureLayout(overlayRef.current, views);
+      const newLayout = await measureLayout(overlay, views);
       if (!isCurrent || !newLayout) return;
       setLayout((oldLayout) => (JSON.stringify(oldLayout) === JSON.stringify(newLayout) ? oldLayout : newLayout));
     }
