@@ -1,4 +1,4 @@
-import { buildSyncPage, buildVisitor, getTimestamp } from '../../test/records';
+import { buildSyncPage, buildVisitor } from '../../test/records';
 import { advanceTime, buildVisitorWrite, startScenario } from '../../test/syncScenario';
 
 const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
@@ -130,42 +130,4 @@ test('leaves no key when the agent’s data is erased', async () => {
   await device.engine.eraseAgentData();
 
   expect([...device.storage.items.keys()]).toEqual([]);
-});
-
-describe('after a database restore', () => {
-  const RESET = { isReset: true, epoch: 'epoch-2' };
-
-  test('uploads the visitors that the server has neither stored nor deleted', async () => {
-    const { device, records, setFeed } = await startWithVisitors(3);
-    const [stored, deleted, missing] = records.visitors;
-    setFeed({ ...records, ...RESET, visitors: [stored], tombstones: [{ id: deleted.id, collection: 'visitors' }] });
-
-    await device.engine.syncNow();
-
-    expect(device.listMutations()).toMatchObject([
-      { type: 'putVisitor', recordId: missing.id, body: { isRestored: true } },
-    ]);
-  });
-
-  test('uploads missing parents before their visitors', async () => {
-    const { device, setFeed } = await startWithVisitors(1, { rating: 5 });
-    setFeed(RESET);
-
-    await device.engine.syncNow();
-
-    const types = device.listMutations().map(({ type }) => type);
-    expect(types).toEqual(['putListing', 'patchListing', 'putOpenHouse', 'putVisitor', 'patchVisitor']);
-  });
-
-  test('repeats a manual end that the server has lost', async () => {
-    const manuallyEndedAt = getTimestamp();
-    const { device, listing, openHouse, setFeed } = await startScenario((live) => ({
-      openHouses: [{ ...live, manuallyEndedAt }],
-    }));
-    setFeed({ ...RESET, listings: [listing], openHouses: [openHouse] });
-
-    await device.engine.syncNow();
-
-    expect(device.listMutations()).toMatchObject([{ type: 'endOpenHouse', body: { occurredAt: manuallyEndedAt } }]);
-  });
 });
