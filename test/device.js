@@ -35,6 +35,7 @@ export async function createDevice({
 
   const device = {
     storage,
+    secureStorage,
     /** The codes with which the server has refused the session. */
     sessionErrorCodes: [],
 
@@ -70,6 +71,12 @@ export async function createDevice({
       Object.assign(device, { engine, clock, tokenStore });
       await Promise.all([tokenStore.loadTokens(), clock.loadOffset()]);
       await engine.startEngine(session.agent);
+    },
+
+    /** Replaces the session with another of the same agent, as the login after an expiry does. */
+    async logIn(newSession) {
+      await device.tokenStore.saveTokens(newSession);
+      await device.launchApp();
     },
 
     killApp() {

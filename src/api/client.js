@@ -41,7 +41,12 @@ export function createApiClient({ baseUrl, fetch, uploadFile, tokenStore, onSess
     try {
       const session = await sendJson('POST', '/auth/refresh', { body: { refreshToken: usedTokens.refreshToken } });
       if (!session?.accessToken) throw createUnreachableError('The refresh response has no accessToken');
-      if (tokenStore.getTokens() === usedTokens) await tokenStore.saveTokens(session);
+      if (tokenStore.getTokens() !== usedTokens) return;
+      await tokenStore.saveTokens(session).catch((error) => {
+        // Full storage must not stop the uploads. The stored refresh token stays valid while its successor is unused.
+        console.warn('Storing the refreshed tokens failed', error.name);
+        if (tokenStore.getTokens() === usedTokens) tokenStore.setAccessToken(session.accessToken);
+      });
     } catch (error) {
       if (error.status === 401 && tokenStore.getTokens() === usedTokens) onSessionExpired(error.code);
       throw error;

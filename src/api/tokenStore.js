@@ -16,6 +16,10 @@ export function createTokenStore(secureStorage) {
       await secureStorage.setItem(TOKENS_KEY, JSON.stringify(newTokens));
       tokens = newTokens;
     },
+    /** Uses `accessToken` until the next launch, and keeps the stored refresh token. */
+    setAccessToken(accessToken) {
+      tokens = tokens && { ...tokens, accessToken };
+    },
     async clearTokens() {
       tokens = null;
       await secureStorage.removeItem(TOKENS_KEY);

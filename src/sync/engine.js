@@ -123,8 +123,9 @@ export function createSyncEngine({ agentId, api, storage, clock, queryClient, ge
     },
 
     /** Discarding a `put` also discards the later mutations of its own record, and never those of another. */
-    discardMutation(mutationId) {
+    async discardMutation(mutationId) {
       const discarded = outbox.listMutations().find((mutation) => mutation.id === mutationId);
+      if (!discarded) return;
       const { kind, collection } = getMutationType(discarded);
       const isRecordDiscarded = kind === 'put' && !replica.hasEntry(collection, discarded.recordId);
       return outbox.removeMutations(

@@ -1,4 +1,5 @@
 import { getMutationType, isPhotoUpload } from './mutationTypes';
+import { createSerializer } from './serializer';
 import { getOutboxPrefix, listKeys } from './storageKeys';
 import { pickFields } from '../lib/objects';
 
@@ -14,6 +15,8 @@ const resetMutation = (mutation) => ({ ...mutation, state: 'pending', error: und
  */
 export function createOutbox({ agentId, storage, clock, generateId, freeStorage, onChange }) {
   const prefix = getOutboxPrefix(agentId);
+  // An operation decides from `mutations`, so no other may be between its write and its update of them.
+  const serialize = createSerializer();
   let mutations = [];
   let lastSequence = 0;
 
@@ -68,7 +71,7 @@ export function createOutbox({ agentId, storage, clock, generateId, freeStorage,
 
   return {
     listMutations: () => mutations,
-    removeMutations,
+    removeMutations: serialize(removeMutations),
 
     async loadMutations() {
       const keys = await listKeys(storage, prefix);
@@ -86,26 +89,31 @@ export function createOutbox({ agentId, storage, clock, generateId, freeStorage,
     },
 
     /** Stores `writes`, each `{ type, recordId, body? }`, together. Resolves once they are durable. */
-    async enqueueMutations(writes) {
+    enqueueMutations: serialize(async (writes) => {
       const supersededMutations = writes.flatMap(listSupersededMutations);
       await storeMutations(writes.flatMap(planWrite));
       await removeMutations(supersededMutations);
-    },
+    }),
 
     /** Stores `writes` ahead of every other mutation. */
-    async prependMutations(writes) {
+    prependMutations: serialize((writes) => {
       const firstSequence = Math.min(0, mutations[0]?.sequence ?? 0) - writes.length;
-      await storeMutations(writes.map((write, index) => createMutation(write, firstSequence + index)));
-    },
+      return storeMutations(writes.map((write, index) => createMutation(write, firstSequence + index)));
+    }),
 
-    /** Changes a mutation unless it was corrected or removed since `mutation` was read. */
-    updateMutation: (mutation, changes) =>
-      storeMutations(mutations.includes(mutation) ? [{ ...mutation, ...changes }] : []),
+    /** Records the outcome of an upload, unless the mutation was corrected or removed since `mutation` was read. */
+    updateMutation: serialize(async (mutation, changes) => {
+      if (!mutations.includes(mutation)) return;
+      const updatedMutation = { ...mutation, ...changes };
+      // On full storage the outcome stays in memory, so a refused mutation does not hold back the others.
+      await storeMutations([updatedMutation]).catch(() => replaceMutations([mutation], [updatedMutation]));
+    }),
 
     /** Makes the failed mutations that match `predicate` pending again. */
-    retryMutations: (predicate) =>
+    retryMutations: serialize((predicate) =>
       storeMutations(
         mutations.filter((mutation) => mutation.state === 'failed' && predicate(mutation)).map(resetMutation),
       ),
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import { BULK_COLLECTIONS, COLLECTIONS, CORE_COLLECTIONS, groupPageEntries } from './collections';
+import { createSerializer } from './serializer';
 import { getReplicaPrefix, listKeys, removeKeys } from './storageKeys';
 
 // Ids are random UUIDs, so two hex digits spread 30,000 visitors over 256 shards of about 100 KB.
@@ -11,6 +12,8 @@ const EMPTY_METADATA = {
   hasSynced: false,
   shardCount: 0,
 };
+// The epoch of shards whose metadata was lost. It equals no server's, so they are handled as after a restore.
+const UNKNOWN_EPOCH = 'unknown';
 
 /**
  * The device's copy of an agent's records. A shard is a stored list of entries: records and tombstones.
@@ -22,23 +25,18 @@ export function createReplica({ agentId, storage, onCursorCleared }) {
   const metadataKey = `${prefix}metadata`;
   const shardsByCollection = Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()]));
   const loadedCollections = new Set();
+  // By storage key, the `{ collection, shard }` whose entries in memory are newer than the stored ones.
+  const dirtyShards = new Map();
   let storedKeys = new Set();
   let metadata = EMPTY_METADATA;
   let isStorageFull = false;
-  let lastOperation = Promise.resolve();
 
   const getShardId = (recordId) => recordId.slice(0, SHARD_ID_LENGTH);
   const getShardKey = (collection, shardId) => `${prefix}${collection}/${shardId}`;
   const listStoredKeys = (collection) => [...storedKeys].filter((key) => key.startsWith(getShardKey(collection, '')));
 
-  /** Runs operations one at a time, so that a read never overtakes a write of the same shard. */
-  const serialize =
-    (operation) =>
-    (...args) => {
-      const result = lastOperation.then(() => operation(...args));
-      lastOperation = Promise.allSettled([result]);
-      return result;
-    };
+  // A read must never overtake a write of the same shard.
+  const serialize = createSerializer();
 
   async function clearCursor() {
     metadata = { ...metadata, cursor: null };
@@ -89,44 +87,51 @@ export function createReplica({ agentId, storage, onCursorCleared }) {
     await clearCursor();
   }
 
-  async function storeShards(collection, shardIds) {
-    if (isStorageFull && BULK_COLLECTIONS.includes(collection)) return;
-    const pairs = shardIds.map((shardId) => [
-      getShardKey(collection, shardId),
-      JSON.stringify([...shardsByCollection[collection].get(shardId).values()]),
-    ]);
+  /** A core shard that full storage refuses stays dirty. Rejecting would stop the uploads, which free storage. */
+  async function storeDirtyShards() {
+    const pairs = [...dirtyShards]
+      .filter(([, { collection }]) => !isStorageFull || CORE_COLLECTIONS.includes(collection))
+      .map(([key, { shard }]) => [key, JSON.stringify([...shard.values()])]);
+    if (pairs.length === 0) return;
     pairs.forEach(([key]) => storedKeys.add(key));
     try {
       await storage.multiSet(pairs);
+      dirtyShards.clear();
     } catch (error) {
-      if (isStorageFull) throw error;
+      if (isStorageFull) return console.warn(`Storing ${pairs.length} replica shards failed`, error.name);
       await dropBulkShards();
-      await storeShards(collection, shardIds);
+      await storeDirtyShards();
     }
   }
 
-  /** Resolves to whether anything changed. */
-  async function applyEntries(collection, entries) {
+  /** Changes the shards in memory, and resolves to whether anything changed. */
+  async function mergeEntries(collection, entries) {
     await loadShards(collection, [...new Set(entries.map((entry) => getShardId(entry.id)))]);
-    const changedShardIds = new Set();
+    let isChanged = false;
     for (const entry of entries) {
       const shardId = getShardId(entry.id);
       const shard = shardsByCollection[collection].get(shardId);
       const current = shard.get(entry.id);
       if (current && (current.isDeleted || (!entry.isDeleted && entry.syncVersion <= current.syncVersion))) continue;
       shard.set(entry.id, entry);
-      changedShardIds.add(shardId);
+      dirtyShards.set(getShardKey(collection, shardId), { collection, shard });
+      isChanged = true;
     }
-    if (changedShardIds.size > 0) await storeShards(collection, [...changedShardIds]);
-    return changedShardIds.size > 0;
+    return isChanged;
+  }
+
+  async function applyEntries(collection, entries) {
+    await mergeEntries(collection, entries);
+    await storeDirtyShards();
   }
 
   /** Applies the page that followed `since`, and resolves to the collections that changed. */
   async function applySyncPage(page, since) {
     const changedCollections = [];
     for (const [collection, entries] of Object.entries(groupPageEntries(page))) {
-      if (await applyEntries(collection, entries)) changedCollections.push(collection);
+      if (await mergeEntries(collection, entries)) changedCollections.push(collection);
     }
+    await storeDirtyShards();
     metadata = {
       // A cursor that was cleared meanwhile stays cleared.
       cursor: metadata.cursor === since ? page.cursor : metadata.cursor,
@@ -146,6 +151,7 @@ export function createReplica({ agentId, storage, onCursorCleared }) {
     } catch (error) {
       console.warn('Replica metadata is unreadable', error.name);
     }
+    if (metadata === EMPTY_METADATA && storedKeys.size > 0) metadata = { ...metadata, epoch: UNKNOWN_EPOCH };
     if (storedKeys.size < metadata.shardCount) await clearCursor();
     await Promise.all(CORE_COLLECTIONS.map(loadCollection));
   }
@@ -153,6 +159,7 @@ export function createReplica({ agentId, storage, onCursorCleared }) {
   async function clearReplica() {
     await removeKeys(storage, prefix);
     Object.values(shardsByCollection).forEach((shards) => shards.clear());
+    dirtyShards.clear();
     storedKeys = new Set();
     metadata = EMPTY_METADATA;
   }

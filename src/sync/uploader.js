@@ -4,21 +4,37 @@ import { createUnreachableError } from '../api/ApiError';
 
 export const MAX_PHOTO_RETRY_COUNT = 3;
 
+const OPEN_HOUSE_REFERENCES = [
+  { field: 'questionSetId', collection: 'questionSets' },
+  { field: 'templateId', collection: 'emailTemplates' },
+];
+
+const collectRecordIds = (mutations) => new Set(mutations.map(({ recordId }) => recordId));
+
 /** Returns the first pending mutation that matches `predicate` and waits for no other mutation. */
 export function findReadyMutation(mutations, replica, predicate) {
-  const putIds = new Set(
-    mutations.filter((mutation) => getMutationType(mutation).kind === 'put').map(({ recordId }) => recordId),
-  );
+  const puts = mutations.filter((mutation) => getMutationType(mutation).kind === 'put');
+  const putIds = collectRecordIds(puts);
+  const pendingPutIds = collectRecordIds(puts.filter(({ state }) => state === 'pending'));
   const blockedRecordIds = new Set();
+  let isPhotoDeletionAhead = false;
 
   return mutations.find((mutation) => {
     const { parent, kind } = getMutationType(mutation);
-    const parentId = parent && mutation.body[parent.field];
-    const isParentMissing = putIds.has(parentId) && !replica.hasEntry(parent.collection, parentId);
-    const isReady = mutation.state === 'pending' && !isParentMissing && !blockedRecordIds.has(mutation.recordId);
+    const awaitsPut = (recordIds, { field, collection }) =>
+      recordIds.has(mutation.body[field]) && !replica.hasEntry(collection, mutation.body[field]);
+    const isParentMissing = parent && awaitsPut(putIds, parent);
+    // The server empties a reference that it does not know. A refused one is not worth holding visitors back.
+    const isReferenceMissing =
+      mutation.type === 'putOpenHouse' &&
+      OPEN_HOUSE_REFERENCES.some((reference) => awaitsPut(pendingPutIds, reference));
+    // A full listing has room for a replacement only after the deletion, which is in the other queue.
+    const awaitsRoom = isPhotoUpload(mutation) && isPhotoDeletionAhead;
+    const isBlocked = isParentMissing || isReferenceMissing || awaitsRoom || blockedRecordIds.has(mutation.recordId);
+    isPhotoDeletionAhead ||= mutation.type === 'deletePhoto' && mutation.state === 'pending';
     // Later mutations of a record need its put, but not a refused update or deletion.
     if (mutation.state === 'pending' || kind === 'put') blockedRecordIds.add(mutation.recordId);
-    return isReady && predicate(mutation);
+    return mutation.state === 'pending' && !isBlocked && predicate(mutation);
   });
 }
 
