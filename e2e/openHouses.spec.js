@@ -1,4 +1,6 @@
 const { clickButton, expect, fillField, openTab, test } = require('./support/fixtures');
+const { enterPin } = require('./support/kiosk');
+const { getSamplePhotoPath } = require('../dev/stack/agentClient');
 
 const fetchOpenHouses = async (client) => (await client.fetchRecords()).openHouses;
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
@@ -49,6 +51,29 @@ test('an open house created offline gets its QR code after reconnecting', async 
       templateId: emailTemplates[0].id,
     },
   ]);
+});
+
+test('an empty account reaches the kiosk offline from the empty tab', async ({ createAgent, openApp }) => {
+  const page = await openApp(await createAgent());
+  await openTab(page, 'Open Houses');
+  await clickButton(page, 'Add a listing');
+  await page.context().setOffline(true);
+
+  await fillField(page, 'Address', '215 Alder Street, Austin');
+  await clickButton(page, 'Add photos');
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Choose from library')]);
+  await fileChooser.setFiles(getSamplePhotoPath('craftsman-exterior'));
+  await expect(page.getByText('Cover', { exact: true })).toBeVisible();
+  await clickButton(page, 'Save listing');
+  await clickButton(page, 'Create open house');
+  await clickButton(page, 'Start kiosk');
+  await enterPin(page);
+  await enterPin(page);
+  await clickButton(page, 'Got it');
+
+  await expect(page.getByRole('button', { name: 'Exit kiosk' })).toBeVisible();
+  await expect(page.getByText('215 Alder Street')).toBeVisible();
+  await expect(page.getByText(/working with an agent/)).toBeVisible();
 });
 
 test('an open house can cross midnight and a daylight-saving change', async ({ createAgent, openApp }) => {
