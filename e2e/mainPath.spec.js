@@ -76,7 +76,7 @@ test('takes an agent from sign-up to followed-up, exported leads', async ({
   const signInUrl = await test.step('schedule an open house and start the kiosk', async () => {
     await openTab(tablet, 'Open Houses');
     await clickButton(tablet, 'Create an open house');
-    await tablet.getByRole('radio', { name: 'Right away' }).click();
+    await fillField(tablet, 'Hours to wait after the end', '0');
     await clickButton(tablet, 'Create open house');
     const url = await scanQrCode(tablet.getByRole('img', { name: 'Sign-in QR code' }));
     await clickButton(tablet, 'Start kiosk');
