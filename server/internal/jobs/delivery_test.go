@@ -120,6 +120,20 @@ func TestUnrecordedAcceptanceRepeatsWithTheSameMessageID(t *testing.T) {
 	assert.Equal(t, expectedID, emails[1].Header.Get("Message-Id"))
 }
 
+func TestAcceptanceIsRecordedAfterADatabaseError(t *testing.T) {
+	t.Parallel()
+	f, advanceClock := scheduleFollowUp(t)
+	// A sequence survives the rollback, so only the first update to "sent" fails.
+	testserver.ExecSQL(t, f.Server.Environment["DATABASE_URL"], `
+		CREATE SEQUENCE update_count;
+		ALTER TABLE email_messages ADD CHECK (CASE WHEN status = 'sent' THEN nextval('update_count') > 1 ELSE true END)`)
+
+	advanceClock()
+
+	f.waitForStatus(t, mayaAddress, model.EmailSent)
+	assert.Len(t, f.Server.SMTP.ListMessages(), 1)
+}
+
 func TestLeasedDeliveryIsNotSentByAnotherWorker(t *testing.T) {
 	t.Parallel()
 	f, advanceClock := scheduleFollowUp(t)

@@ -13,6 +13,7 @@ import (
 	"path"
 	"path/filepath"
 	"regexp"
+	"time"
 
 	"doorbook/server/internal/model"
 )
@@ -21,6 +22,8 @@ const (
 	jpegQuality = 82
 	// stagingPrefix keeps a directory that is being written from matching storagePathPattern.
 	stagingPrefix = ".staging-"
+	// stagingLifetime exceeds the duration of any upload, on this instance or another.
+	stagingLifetime = time.Hour
 )
 
 var storagePathPattern = regexp.MustCompile(`^[a-z0-9]{1,64}/[a-z]{1,16}\.jpg$`)
@@ -84,6 +87,19 @@ func (s *Storage) RemovePhoto(storagePath string) error {
 		return fmt.Errorf("storagePath must name a file in a photo directory, got %q", storagePath)
 	}
 	return os.RemoveAll(filepath.Join(s.directory, path.Dir(storagePath)))
+}
+
+// RemoveAbandonedUploads deletes the staging directories that a crash left behind.
+func (s *Storage) RemoveAbandonedUploads(context.Context) error {
+	names, err := fs.Glob(os.DirFS(s.directory), stagingPrefix+"*")
+	for _, name := range names {
+		directory := filepath.Join(s.directory, name)
+		// Stat fails for an upload that has finished meanwhile.
+		if info, statErr := os.Stat(directory); statErr == nil && time.Since(info.ModTime()) > stagingLifetime {
+			err = errors.Join(err, os.RemoveAll(directory))
+		}
+	}
+	return err
 }
 
 // writeJPEG flushes the file to the disk, because the row that refers to it is durable.

@@ -11,8 +11,11 @@ import (
 	"doorbook/server/internal/store"
 )
 
-// outcomeTimeout limits the write that records an attempt.
-const outcomeTimeout = 15 * time.Second
+const (
+	// outcomeTimeout limits the write that records an attempt, with its retries.
+	outcomeTimeout       = 15 * time.Second
+	outcomeRetryInterval = 500 * time.Millisecond
+)
 
 // outgoingEmail is the content of a claimed delivery.
 type outgoingEmail struct {
@@ -42,10 +45,20 @@ func (s *Service) AttemptDelivery(ctx context.Context, deliveryID uuid.UUID) err
 	if sendErr != nil {
 		s.Logger.Warn("email was not accepted", "attemptCount", delivery.AttemptCount, "error", sendErr)
 	}
-	// An acceptance must be recorded during a shutdown too, or the email repeats.
+	// An acceptance must be recorded during a shutdown or a short database outage too, or the email repeats.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), outcomeTimeout)
 	defer cancel()
-	return ignoreMissing(s.recordDeliveryOutcome(ctx, delivery, outgoing, email.GetOutcome(sendErr)))
+	for {
+		err := ignoreMissing(s.recordDeliveryOutcome(ctx, delivery, outgoing, email.GetOutcome(sendErr)))
+		if err == nil || sendErr != nil {
+			return err
+		}
+		select {
+		case <-ctx.Done():
+			return err
+		case <-time.After(outcomeRetryInterval):
+		}
+	}
 }
 
 func (s *Service) recordDeliveryOutcome(ctx context.Context, delivery model.Delivery, outgoing *outgoingEmail, outcome email.Outcome) error {
