@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import DayHeading from './DayHeading';
 import LeadCard from './LeadCard';
+import ListCell from '../../components/ListCell';
 import { SPACING } from '../../constants/theme';
 import useRefresh from '../../hooks/useRefresh';
 import { insertDayHeadings } from '../../lib/leadRows';
@@ -34,6 +35,7 @@ function LeadList({ rows, scrollKey }) {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
