@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -32,7 +31,6 @@ export default function Slideshow({ openHouse, onSignIn, onExit }) {
   const listing = useRecord('listings', openHouse.listingId);
   const signInUrl = getSignInUrl(openHouse, usePublicUrl());
   const [hasControls, setHasControls] = useState(false);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     if (!hasControls) return undefined;
@@ -54,6 +52,12 @@ export default function Slideshow({ openHouse, onSignIn, onExit }) {
     <View style={styles.screen}>
       <StatusBar hidden />
       <SlideshowPhotos listingId={openHouse.listingId} />
+      <Pressable
+        role="button"
+        aria-label={hasControls ? 'Hide controls' : 'Show controls'}
+        onPress={() => setHasControls(!hasControls)}
+        style={[StyleSheet.absoluteFill, hasControls && styles.dimming]}
+      />
       <PhotoScrim style={[styles.caption, padding]}>
         <View style={[common.grow, styles.details]}>
           {price ? (
@@ -77,12 +81,6 @@ export default function Slideshow({ openHouse, onSignIn, onExit }) {
           </AppText>
         </View>
       </PhotoScrim>
-      <Pressable
-        role="button"
-        aria-label={hasControls ? 'Hide controls' : 'Show controls'}
-        onPress={() => setHasControls(!hasControls)}
-        style={[StyleSheet.absoluteFill, hasControls && styles.dimming]}
-      />
       {hasControls && (
         <View style={styles.controls}>
           <Button label="Sign in" icon="create-outline" onPress={onSignIn} style={styles.signInButton} />
@@ -102,7 +100,7 @@ export default function Slideshow({ openHouse, onSignIn, onExit }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.photoBackdrop },
-    caption: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
+    caption: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg, pointerEvents: 'none' },
     details: { gap: 2 },
     signIn: { alignItems: 'center', gap: 6 },
     dimming: { backgroundColor: colors.photoControl, opacity: 0.6 },
