@@ -34,7 +34,7 @@ export default function SuggestedRecordList({ records, renderItem, header, empty
         <ScreenScrollView>
           {header}
           <EmptyState {...emptyState}>
-            <Button label={suggestion.label} icon="sparkles" onPress={addSuggestion} />
+            <Button label={suggestion.label} onPress={addSuggestion} />
             <Button label="Write my own" variant="text" onPress={onCreate} />
           </EmptyState>
         </ScreenScrollView>

@@ -9,21 +9,28 @@ export const PLACEHOLDERS = [
   { token: '{agent_name}', field: 'agentName', label: 'Your name' },
 ];
 
-function findField(token) {
+function findPlaceholder(token) {
   const name = token.replace(SEPARATOR_PATTERN, '').toLowerCase();
-  return PLACEHOLDERS.find(({ field }) => field.toLowerCase() === name)?.field;
+  return PLACEHOLDERS.find(({ field }) => field.toLowerCase() === name);
 }
 
 /** Replaces in one pass, so a value is never expanded. An unknown placeholder stays as it is. */
 export function expandPlaceholders(text, values) {
   return text.replace(PLACEHOLDER_PATTERN, (token) => {
-    const field = findField(token);
-    return field ? values[field] : token;
+    const placeholder = findPlaceholder(token);
+    return placeholder ? values[placeholder.field] : token;
   });
 }
 
+/** Returns `text` as a list of `{ text, label? }`. A known placeholder is a segment of its own, with its label. */
+export function splitPlaceholders(text) {
+  return text
+    .split(new RegExp(`(${PLACEHOLDER_PATTERN.source})`))
+    .map((segment, index) => ({ text: segment, label: index % 2 === 1 ? findPlaceholder(segment)?.label : undefined }));
+}
+
 export function findUnknownPlaceholder(text) {
-  return text.match(PLACEHOLDER_PATTERN)?.find((token) => !findField(token));
+  return text.match(PLACEHOLDER_PATTERN)?.find((token) => !findPlaceholder(token));
 }
 
 export function hasUnmatchedBrace(text) {

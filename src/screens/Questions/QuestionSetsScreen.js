@@ -22,7 +22,7 @@ export default function QuestionSetsScreen({ navigation }) {
   return (
     <Screen>
       <Header title="Question sets" subtitle="What visitors are asked">
-        <Button label="New" aria-label="New question set" icon="add" variant="tinted" onPress={openEditor} />
+        <Button label="New" aria-label="New question set" variant="tinted" onPress={openEditor} />
       </Header>
       <SuggestedRecordList
         records={questionSets}

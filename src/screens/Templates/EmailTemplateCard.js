@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
+import PlaceholderText from './PlaceholderText';
 import RecordCard from '../../components/RecordCard';
 import AppText from '../../components/ui/AppText';
 import { useCollection } from '../../hooks/useRecords';
@@ -21,11 +22,11 @@ export default memo(function EmailTemplateCard({ template }) {
     >
       {template.name ? (
         <AppText variant="strong" numberOfLines={1}>
-          {template.subject}
+          <PlaceholderText text={template.subject} variant="strong" />
         </AppText>
       ) : null}
       <AppText color="textSecondary" numberOfLines={2}>
-        {template.body.replace(/\s+/g, ' ')}
+        <PlaceholderText text={template.body.replace(/\s+/g, ' ')} />
       </AppText>
     </RecordCard>
   );

@@ -25,7 +25,7 @@ export default function EmailTemplatesScreen({ navigation }) {
   return (
     <Screen>
       <Header title="Email templates" subtitle="Your follow-up notes">
-        <Button label="New" aria-label="New template" icon="add" variant="tinted" onPress={openEditor} />
+        <Button label="New" aria-label="New template" variant="tinted" onPress={openEditor} />
       </Header>
       <SuggestedRecordList
         records={templates}
