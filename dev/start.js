@@ -1,4 +1,5 @@
 const concurrently = require('concurrently');
+const path = require('node:path');
 
 const demoLogin = require('./demoLogin');
 const { DEFAULT_PORTS, environment, getPort, HOST } = require('./environment');
@@ -10,7 +11,8 @@ const { requirePrerequisites } = require('./stack/prerequisites');
 const { buildServer, getMailDevArguments, grantPremium, MAILDEV_BINARY, SERVER_BINARY } = require('./stack/server');
 const { DATABASE_URL, EXPO_BINARY, ROOT_DIRECTORY } = require('./stack/settings');
 
-const quoteCommand = (...words) => words.map((word) => `"${word}"`).join(' ');
+// A relative path needs no shell quoting, wherever the checkout is.
+const buildCommand = (binary, ...args) => [path.relative(ROOT_DIRECTORY, binary), ...args].join(' ');
 
 async function requireFreePorts() {
   for (const name of Object.keys(DEFAULT_PORTS)) {
@@ -36,17 +38,17 @@ function startProcesses() {
   const expoHost = process.env.DEV_HOST ? '--lan' : '--localhost';
   return concurrently(
     [
-      { name: 'server', command: quoteCommand(SERVER_BINARY, 'serve'), env: environment },
+      { name: 'server', command: buildCommand(SERVER_BINARY, 'serve'), env: environment },
       {
         name: 'inbox',
-        command: quoteCommand(
+        command: buildCommand(
           MAILDEV_BINARY,
           ...getMailDevArguments(getPort('DEV_SMTP_PORT'), getPort('DEV_INBOX_PORT')),
         ),
       },
       {
         name: 'app',
-        command: quoteCommand(EXPO_BINARY, 'start', 'dev', expoHost, '--port', getPort('DEV_APP_PORT')),
+        command: buildCommand(EXPO_BINARY, 'start', 'dev', expoHost, '--port', getPort('DEV_APP_PORT')),
         env: {
           EXPO_PUBLIC_API_URL: environment.PUBLIC_URL,
           EXPO_NO_METRO_LAZY: '1',
