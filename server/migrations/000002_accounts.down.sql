@@ -1,1 +1,1 @@
-DROP TABLE deleted_accounts, attempt_counters, account_tokens, authorizations, identities, receipts, sessions;
+DROP TABLE deleted_accounts, attempt_counters, account_tokens, authorizations, grant_revocations, identities, receipts, sessions;

@@ -29,6 +29,15 @@ CREATE TABLE identities (
     UNIQUE (agent_id, provider)
 );
 
+-- Outlives the account, until the provider has revoked the grant.
+CREATE TABLE grant_revocations (
+    id uuid PRIMARY KEY,
+    provider text NOT NULL,
+    grant_token text NOT NULL,
+    next_attempt_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
 -- A provider login in progress. secret_hash holds the state until the callback, then the one-time code.
 CREATE TABLE authorizations (
     secret_hash text PRIMARY KEY,

@@ -11,6 +11,7 @@ import (
 	"encoding/pem"
 	"net/http"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -37,6 +38,8 @@ type Provider struct {
 	http.Handler
 	// SignIDToken signs the claims of an ID token. A test replaces it to issue a faulty token.
 	SignIDToken func(claims jwt.MapClaims) (string, error)
+	// IsRevocationUnavailable makes the revocation endpoint answer 503.
+	IsRevocationUnavailable atomic.Bool
 
 	baseURL        string
 	now            func() time.Time

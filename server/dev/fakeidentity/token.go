@@ -78,6 +78,10 @@ func (p *Provider) buildClaims(given consent) jwt.MapClaims {
 
 // revokeGrant revokes every token of the token's user. An unknown token is no error.
 func (p *Provider) revokeGrant(response http.ResponseWriter, request *http.Request) {
+	if p.IsRevocationUnavailable.Load() {
+		response.WriteHeader(http.StatusServiceUnavailable)
+		return
+	}
 	if !p.isClientAuthenticated(model.ProviderApple, request) {
 		writeError(response, "invalid_client")
 		return

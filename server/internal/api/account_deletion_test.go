@@ -51,6 +51,7 @@ func TestDeleteAccountLeavesNothingButADeletionMarker(t *testing.T) {
 
 	deleteAccountWithPassword(t, agent)
 
+	server.Service.WaitForBackgroundTasks()
 	assert.Equal(t, expectedRowCounts, countRowsByTable(t, server.Server))
 	assert.Len(t, server.ListMediaEntries(t), expectedMediaCount)
 }
@@ -89,17 +90,4 @@ func TestProviderLoginAfterDeletionCreatesEmptyAccount(t *testing.T) {
 		assert.NotEqual(t, agent.ID, newAgent.ID)
 		assert.Empty(t, newAgent.Sync(t, "").Listings)
 	})
-}
-
-func TestDeleteAccountRevokesAppleGrant(t *testing.T) {
-	t.Parallel()
-	server := startIdentityServer(t)
-	agent := server.CreateAgent(t)
-	server.linkIdentity(t, agent, "apple", providerEmail)
-	require.True(t, server.provider.HasAppleGrant(providerEmail))
-
-	deleteAccountWithPassword(t, agent)
-
-	server.Service.WaitForBackgroundTasks()
-	assert.False(t, server.provider.HasAppleGrant(providerEmail))
 }

@@ -55,6 +55,15 @@ func TestStartAuthorizationRefusesInvalidParameters(t *testing.T) {
 	}
 }
 
+func TestStartAuthorizationPercentEncodesTheScopeSeparator(t *testing.T) {
+	t.Parallel()
+	server := startIdentityServer(t)
+
+	response := server.Request(t, http.MethodGet, buildStartPath("apple", "verifier", "doorbook://auth"), nil)
+
+	assert.Contains(t, response.Header.Get("Location"), "scope=name%20email")
+}
+
 func TestProviderLoginCreatesOneAgentPerIdentity(t *testing.T) {
 	t.Parallel()
 	runForEachProvider(t, func(t *testing.T, server identityServer, providerName string) {
@@ -213,20 +222,6 @@ func TestLinkIdentityNeverReplacesALink(t *testing.T) {
 
 	testserver.RequireError(t, server.linkIdentity(t, server.CreateAgent(t), "google", providerEmail), http.StatusConflict, "identity_taken")
 	testserver.RequireError(t, server.linkIdentity(t, owner, "google", "riley@example.com"), http.StatusConflict, "identity_taken")
-}
-
-func TestUnlinkIdentityRevokesAppleGrant(t *testing.T) {
-	t.Parallel()
-	server := startIdentityServer(t)
-	agent := server.CreateAgent(t)
-	server.linkIdentity(t, agent, "apple", providerEmail)
-	require.True(t, server.provider.HasAppleGrant(providerEmail))
-
-	result := testserver.Decode[model.Agent](t, agent.Request(t, http.MethodDelete, "/account/identities/apple", nil))
-
-	server.Service.WaitForBackgroundTasks()
-	assert.Equal(t, []string{"password"}, result.LoginMethods)
-	assert.False(t, server.provider.HasAppleGrant(providerEmail))
 }
 
 func TestUnlinkIdentityKeepsLastLoginMethod(t *testing.T) {

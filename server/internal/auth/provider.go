@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"strings"
 	"time"
 
 	"github.com/coreos/go-oidc/v3/oidc"
@@ -80,7 +81,8 @@ func newIdentityProvider(settings ProviderSettings, defaultEndpoints ProviderEnd
 
 // BuildAuthorizationURL returns the address of the provider's prompt.
 func (p *IdentityProvider) BuildAuthorizationURL(state, nonce string) string {
-	return p.oauth.AuthCodeURL(state, oidc.Nonce(nonce), p.promptOption)
+	// Apple documents only %20 as the separator of scopes. A literal plus sign is already %2B.
+	return strings.ReplaceAll(p.oauth.AuthCodeURL(state, oidc.Nonce(nonce), p.promptOption), "+", "%20")
 }
 
 // VerifyCallback exchanges the code in the callback's parameters, and returns the user that the ID token proves.

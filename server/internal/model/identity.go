@@ -30,6 +30,16 @@ type Identity struct {
 	GrantToken string
 }
 
+// GrantRevocation is the grant of an unlinked identity, until the provider has revoked it. It names no agent.
+type GrantRevocation struct {
+	ID            uuid.UUID
+	Provider      string
+	GrantToken    string
+	NextAttemptAt time.Time
+	// ExpiresAt is when a failed attempt becomes the last one.
+	ExpiresAt time.Time
+}
+
 // Authorization is a provider login in progress. Until IsComplete, its secret is the OAuth state.
 // Afterwards it has a ProviderUser, and its secret is the one-time code.
 type Authorization struct {

@@ -13,13 +13,12 @@ import (
 // DeleteAccount deletes the agent's rows and photo files, closes their streams and revokes their grants.
 // Only a hash of agentID remains, so that their other devices learn of the deletion.
 func (s *Service) DeleteAccount(ctx context.Context, agentID uuid.UUID, reauthenticationToken string) error {
-	var identities []model.Identity
 	var storagePaths []string
 	err := s.runWrite(ctx, agentID, func(tx *store.Transaction) (err error) {
 		if err := s.consumeReauthentication(ctx, tx, reauthenticationToken); err != nil {
 			return err
 		}
-		if identities, err = unlinkIdentities(ctx, tx, func(model.Identity) bool { return true }); err != nil {
+		if err := s.unlinkIdentities(ctx, tx, func(model.Identity) bool { return true }); err != nil {
 			return err
 		}
 		if err := tx.DeleteAttemptCounters(ctx, auth.HashToken(tx.Agent.Email)); err != nil {
@@ -32,7 +31,7 @@ func (s *Service) DeleteAccount(ctx context.Context, agentID uuid.UUID, reauthen
 	if err != nil {
 		return err
 	}
-	s.revokeGrants(ctx, identities)
+	s.revokeGrantsInBackground(ctx)
 	for _, storagePath := range storagePaths {
 		s.discardPhotoFiles(storagePath)
 	}

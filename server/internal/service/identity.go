@@ -71,44 +71,35 @@ func (s *Service) LinkIdentity(ctx context.Context, agentID uuid.UUID, providerN
 
 // UnlinkIdentity removes a login method, unless it is the last one. An unlinked provider is no error.
 func (s *Service) UnlinkIdentity(ctx context.Context, agentID uuid.UUID, providerName string) (model.Agent, error) {
-	var unlinkedIdentities []model.Identity
-	agent, err := s.updateAgent(ctx, agentID, func(tx *store.Transaction) (err error) {
-		unlinkedIdentities, err = unlinkIdentities(ctx, tx, func(identity model.Identity) bool { return identity.Provider == providerName })
+	agent, err := s.updateAgent(ctx, agentID, func(tx *store.Transaction) error {
+		err := s.unlinkIdentities(ctx, tx, func(identity model.Identity) bool { return identity.Provider == providerName })
 		if err == nil && len(tx.Agent.LoginMethods) == 0 {
 			return errLastLoginMethod
 		}
 		return err
 	})
 	if err == nil {
-		s.revokeGrants(ctx, unlinkedIdentities)
+		s.revokeGrantsInBackground(ctx)
 	}
 	return agent, err
 }
 
-// unlinkIdentities deletes and returns the identities that match. The caller revokes their grants after the commit.
-func unlinkIdentities(ctx context.Context, tx *store.Transaction, matches func(model.Identity) bool) ([]model.Identity, error) {
+// unlinkIdentities deletes the identities that match, and schedules the revocation of their grants.
+func (s *Service) unlinkIdentities(ctx context.Context, tx *store.Transaction, matches func(model.Identity) bool) error {
 	identities, err := tx.ListIdentities(ctx)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	var unlinkedIdentities []model.Identity
 	for _, identity := range identities {
 		if !matches(identity) {
 			continue
 		}
 		if err := tx.DeleteIdentity(ctx, identity); err != nil {
-			return nil, err
+			return err
 		}
-		unlinkedIdentities = append(unlinkedIdentities, identity)
-	}
-	return unlinkedIdentities, deriveLoginMethods(ctx, tx)
-}
-
-// revokeGrants runs in the background, so a provider's outage blocks no deletion.
-func (s *Service) revokeGrants(ctx context.Context, identities []model.Identity) {
-	for _, identity := range identities {
-		if provider, isConfigured := s.IdentityProviders[identity.Provider]; isConfigured {
-			s.runInBackground(ctx, "revoke grant", func(ctx context.Context) error { return provider.RevokeGrant(ctx, identity.GrantToken) })
+		if err := s.scheduleRevocation(ctx, tx, identity); err != nil {
+			return err
 		}
 	}
+	return deriveLoginMethods(ctx, tx)
 }

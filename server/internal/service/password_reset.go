@@ -54,19 +54,18 @@ func (s *Service) ResetPassword(ctx context.Context, token, password string) err
 	if err != nil {
 		return err
 	}
-	var unlinkedIdentities []model.Identity
-	_, err = s.updateAgent(ctx, agentID, func(tx *store.Transaction) (err error) {
+	_, err = s.updateAgent(ctx, agentID, func(tx *store.Transaction) error {
 		if err := tx.ConsumeAccountToken(ctx, model.PurposePasswordReset, auth.HashToken(token), s.Now()); err != nil {
 			return err
 		}
-		unlinkedIdentities, err = unlinkIdentities(ctx, tx, func(identity model.Identity) bool { return identity.Email != tx.Agent.Email })
+		err := s.unlinkIdentities(ctx, tx, func(identity model.Identity) bool { return identity.Email != tx.Agent.Email })
 		if err != nil {
 			return err
 		}
 		return setPassword(ctx, tx, passwordHash, uuid.Nil)
 	})
 	if err == nil {
-		s.revokeGrants(ctx, unlinkedIdentities)
+		s.revokeGrantsInBackground(ctx)
 	}
 	return err
 }
