@@ -72,16 +72,31 @@ func TestReopenOpenHouseIsJudgedByTheTimeOfTheTap(t *testing.T) {
 	assert.Equal(t, &automaticEnd, result.EndedAt)
 }
 
-func TestPutOpenHouseDropsADeletedOrForeignReference(t *testing.T) {
+func TestPutOpenHouseDropsADeletedOrUnknownReference(t *testing.T) {
 	t.Parallel()
 	agent := testserver.Start(t).CreateAgent(t)
-	deletedSetID, foreignTemplateID := agent.CreateQuestionSet(t).ID, agent.Server.CreateAgent(t).CreateEmailTemplate(t).ID
+	deletedSetID := agent.CreateQuestionSet(t).ID
 	agent.Delete(t, "/question-sets/"+deletedSetID.String())
 
-	openHouse := agent.CreateOpenHouse(t, agent.CreateListing(t).ID, testserver.JSON{"questionSetId": deletedSetID, "templateId": foreignTemplateID})
+	openHouse := agent.CreateOpenHouse(t, agent.CreateListing(t).ID, testserver.JSON{"questionSetId": deletedSetID, "templateId": uuid.New()})
 
 	assert.Nil(t, openHouse.QuestionSetID)
 	assert.Nil(t, openHouse.TemplateID)
+}
+
+func TestPutOpenHouseRefusesAnotherAgentsReference(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	agent, owner := server.CreateAgent(t), server.CreateAgent(t)
+	for field, recordID := range map[string]uuid.UUID{
+		"listingId": owner.CreateListing(t).ID, "questionSetId": owner.CreateQuestionSet(t).ID, "templateId": owner.CreateEmailTemplate(t).ID,
+	} {
+		body := agent.BuildOpenHouseBody(agent.CreateListing(t).ID, testserver.JSON{field: recordID})
+
+		response := agent.Request(t, http.MethodPut, "/open-houses/"+uuid.NewString(), body)
+
+		testserver.RequireError(t, response, http.StatusNotFound, "not_found")
+	}
 }
 
 func TestPutOpenHouseNamesEachInvalidField(t *testing.T) {

@@ -129,14 +129,18 @@ func (s *Service) saveOpenHouse(ctx context.Context, tx *store.Transaction, open
 	return s.ReconcileFollowUps(ctx, tx, *openHouse)
 }
 
-// resolveReference returns nil for a record that is missing, so a deletion never refuses the write.
+// resolveReference returns nil for a record that is deleted or was never uploaded, so neither refuses the write.
+// It returns model.ErrNotFound for another agent's record.
 func resolveReference[T store.DeletableRecord](ctx context.Context, tx *store.Transaction, recordID *uuid.UUID) (*uuid.UUID, error) {
 	if recordID == nil {
 		return nil, nil
 	}
-	_, err := store.GetRecord[T](ctx, tx.Store, tx.Agent.ID, *recordID)
-	if model.IsMissing(err) {
-		return nil, nil
+	switch ownerID, err := store.GetOwnerID[T](ctx, tx.Store, *recordID); {
+	case err != nil:
+		return nil, ignoreMissing(err)
+	case ownerID != tx.Agent.ID:
+		return nil, model.ErrNotFound
+	default:
+		return recordID, nil
 	}
-	return recordID, err
 }
