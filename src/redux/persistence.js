@@ -3,9 +3,16 @@ import { DEVICE_STATE_KEY } from '../sync/storageKeys';
 
 const storeState = (storage, state) => storage.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
 
-/** Resolves to null on the first launch after an installation. */
+/** Resolves to null on the first launch after an installation, and when the stored value is corrupt. */
 export async function loadState(storage) {
-  return JSON.parse(await storage.getItem(DEVICE_STATE_KEY));
+  // A failed read rejects, because the next one may succeed.
+  const json = await storage.getItem(DEVICE_STATE_KEY);
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    console.warn('The device state is unreadable', error.name);
+    return null;
+  }
 }
 
 /** A middleware that stores the state after each change. */

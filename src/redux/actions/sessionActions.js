@@ -2,34 +2,44 @@ import { dispatchDurably, loadState } from '../persistence';
 import { clearPinHash } from '../pinCache';
 import { LOGGED_IN, LOGGED_OUT, SESSION_EXPIRED, STATE_RESTORED } from '../types/sessionTypes';
 
+const MAX_NEW_ACCOUNT_AGE_MS = 60_000;
+
+/** A failure of secure storage must never stop a launch or a logout. */
+const reportSecureStorageError = (error) => console.warn('Secure storage failed', error.name);
+
 const clearSecrets = ({ secureStorage }, tokenStore) =>
-  Promise.all([tokenStore.clearTokens(), clearPinHash(secureStorage)]);
+  Promise.all([tokenStore.clearTokens(), clearPinHash(secureStorage)]).catch(reportSecureStorageError);
 
 /** Loads everything that the first frame needs. It uses no network. */
 export const restoreSession =
   () =>
   async (dispatch, getState, { services, tokenStore, clock, sync }) => {
     const [state] = await Promise.all([loadState(services.storage), clock.loadOffset()]);
-    // The iOS keychain outlives an uninstall.
+    // The iOS keychain outlives an uninstall, and a corrupt state may have held a kiosk lock. Both need a login.
     if (!state) return clearSecrets(services, tokenStore);
 
     dispatch({ type: STATE_RESTORED, state });
     const { agentId } = getState().session;
     if (!agentId) return;
-    const tokens = await tokenStore.loadTokens();
-    if (tokens?.agentId !== agentId) await dispatch(expireSession());
+    // Unreadable tokens are kept, so the session resumes at a later launch that can read them.
+    const tokens = await tokenStore.loadTokens().catch(reportSecureStorageError);
+    if (tokens?.agentId === agentId) dispatch({ type: LOGGED_IN, agentId });
+    else await dispatch(tokens ? expireSession() : { type: SESSION_EXPIRED });
     await sync.startAgentSync(agentId);
   };
 
 /** @param {import('../../api/schema').components['schemas']['Session']} session */
 export const completeLogin =
   (session) =>
-  async (dispatch, _, { tokenStore, sync }) => {
+  async (dispatch, getState, { tokenStore, clock, sync }) => {
+    const { id: agentId, createdAt } = session.agent;
+    const isNewAccount =
+      agentId !== getState().session.agentId && clock.getTime() - Date.parse(createdAt) < MAX_NEW_ACCOUNT_AGE_MS;
     // The previous agent's outbox must never upload with this session's token.
     sync.getEngine()?.stopEngine();
     await tokenStore.saveTokens(session);
-    await sync.startAgentSync(session.agent.id, session.agent);
-    await dispatch(dispatchDurably({ type: LOGGED_IN, agentId: session.agent.id }));
+    await sync.startAgentSync(agentId, session.agent);
+    await dispatch(dispatchDurably({ type: LOGGED_IN, agentId, isNewAccount }));
   };
 
 /** Clears the replica and keeps the outbox, which uploads when the same agent logs in again. */
@@ -61,5 +71,5 @@ export const expireSession =
   () =>
   async (dispatch, _, { tokenStore }) => {
     dispatch({ type: SESSION_EXPIRED });
-    await tokenStore.clearTokens();
+    await tokenStore.clearTokens().catch(reportSecureStorageError);
   };

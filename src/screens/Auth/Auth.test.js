@@ -6,6 +6,7 @@ import { buildErrorResponse } from '../../../test/server.fake';
 import { generateId } from '../../lib/ids';
 import { computeCodeChallenge } from '../../lib/pkce';
 import { createOutbox } from '../../sync/outbox';
+import { DEVICE_STATE_KEY } from '../../sync/storageKeys';
 
 const PASSWORD = 'Tr4ck-Leads!';
 const EMAIL = 'dana@larkspur.example';
@@ -146,6 +147,32 @@ describe('login', () => {
     await user.press(getButton('Send reset link'));
 
     expect(await screen.findByText(`If ${EMAIL} has a Doorbook account, a link is on its way.`)).toBeOnTheScreen();
+  });
+});
+
+describe('a device on which the tour was finished', () => {
+  async function logInAgent(agent) {
+    const { server, user } = await renderApp({
+      agent: null,
+      route: ['Login', { email: EMAIL }],
+      prepare: ({ services }) =>
+        services.storage.items.set(DEVICE_STATE_KEY, JSON.stringify({ tour: { isActive: false } })),
+    });
+    server.handle('POST /auth/login', buildSession(agent));
+    fillField('Password', PASSWORD);
+    await user.press(getButton('Sign in'));
+  }
+
+  test('starts the tour for a new account', async () => {
+    await logInAgent(buildAgent({ createdAt: getTimestamp() }));
+
+    expect(await screen.findByText('Step 1 of 5')).toBeOnTheScreen();
+  });
+
+  test('starts no tour for an existing account', async () => {
+    await logInAgent(buildAgent({ createdAt: getTimestamp(-1) }));
+
+    expect(await screen.findByRole('tab', { name: 'Listings' })).toBeOnTheScreen();
   });
 });
 
