@@ -2,17 +2,17 @@ import { INVALID_EMAIL_MESSAGE } from './errorMessages';
 import { checkText, cleanEmail, cleanLine, isEmail } from './text';
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '../constants/limits';
 
+/** Returns a message for the user when the result of cleanEmail is no address. Without `requiredMessage`, it may be empty. */
+export function checkEmail(email, requiredMessage) {
+  if (email === '') return requiredMessage;
+  return checkText(email, { maxLength: MAX_EMAIL_LENGTH }) ?? (isEmail(email) ? undefined : INVALID_EMAIL_MESSAGE);
+}
+
+export const checkName = (name) => checkText(name, { maxLength: MAX_NAME_LENGTH, requiredMessage: 'Enter your name.' });
+
 const FIELD_RULES = {
-  name: {
-    clean: cleanLine,
-    check: (name) => checkText(name, { maxLength: MAX_NAME_LENGTH, requiredMessage: 'Enter your name.' }),
-  },
-  email: {
-    clean: cleanEmail,
-    check: (email) =>
-      checkText(email, { maxLength: MAX_EMAIL_LENGTH, requiredMessage: 'Enter your email.' }) ??
-      (isEmail(email) ? undefined : INVALID_EMAIL_MESSAGE),
-  },
+  name: { clean: cleanLine, check: checkName },
+  email: { clean: cleanEmail, check: (email) => checkEmail(email, 'Enter your email.') },
   password: {
     clean: (password) => password,
     check: (password) => (password === '' ? 'Enter your password.' : undefined),

@@ -1,15 +1,7 @@
+import { checkEmail, checkName } from './accountForm';
 import { parsePhone, splitPhone } from './phone';
-import { checkText, cleanEmail, cleanLine, isEmail } from './text';
-import { MAX_EMAIL_LENGTH, MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../constants/limits';
-
-/** Returns a message for the user when the result of cleanEmail is neither empty nor an address. */
-export function checkOptionalEmail(email) {
-  if (email === '') return undefined;
-  return (
-    checkText(email, { maxLength: MAX_EMAIL_LENGTH }) ??
-    (isEmail(email) ? undefined : 'Enter an email like name@example.com.')
-  );
-}
+import { checkText, cleanEmail, cleanLine } from './text';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../constants/limits';
 
 /** Returns the profile form's values, keyed like the agent. `phoneE164` is the value of a PhoneField. */
 export function createProfileInput(agent) {
@@ -26,19 +18,20 @@ export function createProfileInput(agent) {
 /** Returns the cleaned `{ value, error }` of each field. */
 function parseProfile(input) {
   const parseText = (text, rules) => ({ value: cleanLine(text), error: checkText(cleanLine(text), rules) });
+  const name = cleanLine(input.name);
   const phoneText = cleanLine(input.phoneE164.text);
   const phoneE164 = parsePhone(phoneText, input.phoneE164.country);
   const replyToEmail = cleanEmail(input.replyToEmail);
 
   return {
-    name: parseText(input.name, { maxLength: MAX_NAME_LENGTH, requiredMessage: 'Enter your name.' }),
+    name: { value: name, error: checkName(name) },
     brokerage: parseText(input.brokerage, { maxLength: MAX_NAME_LENGTH }),
     licenseNumber: parseText(input.licenseNumber, { maxLength: MAX_NAME_LENGTH }),
     phoneE164: {
       value: phoneE164 ?? phoneText,
       error: phoneText && !phoneE164 ? 'Check this number and its country.' : undefined,
     },
-    replyToEmail: { value: replyToEmail, error: checkOptionalEmail(replyToEmail) },
+    replyToEmail: { value: replyToEmail, error: checkEmail(replyToEmail) },
     officeAddress: parseText(input.officeAddress, { maxLength: MAX_LABEL_LENGTH }),
   };
 }

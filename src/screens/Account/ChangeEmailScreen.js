@@ -39,6 +39,7 @@ export default function ChangeEmailScreen({ navigation }) {
         <Card>
           <EmailField
             label="New email"
+            autoFocus
             hint={
               isUnchanged
                 ? 'This is your current email.'

@@ -42,7 +42,7 @@ export default function ChangePasswordScreen({ navigation }) {
       <Header title={hadPassword ? 'Change password' : 'Set a password'} subtitle={email} />
       <ScreenScrollView>
         <Card>
-          <NewPasswordField label="New password" rating={rating} {...form.getFieldProps('password')} />
+          <NewPasswordField label="New password" autoFocus rating={rating} {...form.getFieldProps('password')} />
         </Card>
         <AppText variant="secondary">
           You’ll stay signed in here and sign in again on your other devices. A kiosk that is running keeps saving

@@ -25,7 +25,7 @@ export default function DeleteAccountScreen({ navigation }) {
   const { email } = useAgent();
   const deleteAccount = useDeleteAccount();
   const { confirmIdentity, sendReauthenticated, sheetProps } = useReauthentication();
-  const { runRequest, busyName, error } = useRequestRunner();
+  const { runRequest, runningName, error } = useRequestRunner();
   const [isIdentityConfirmed, setIsIdentityConfirmed] = useState(false);
   const [typedWord, setTypedWord] = useState('');
 
@@ -57,13 +57,13 @@ export default function DeleteAccountScreen({ navigation }) {
             label="Delete my account"
             variant="destructive"
             disabled={cleanLine(typedWord).toUpperCase() !== CONFIRMATION_WORD}
-            isBusy={busyName === 'delete'}
+            isBusy={runningName === 'delete'}
             onPress={() => runRequest('delete', () => sendReauthenticated(deleteAccount))}
           />
           <Button
             label="Keep my account"
             variant="plain"
-            disabled={busyName === 'delete'}
+            disabled={runningName === 'delete'}
             onPress={() => navigation.goBack()}
           />
         </ScreenScrollView>

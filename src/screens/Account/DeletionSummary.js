@@ -5,7 +5,7 @@ import Banner from '../../components/ui/Banner';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
-import { useIsPremium } from '../../hooks/useAgent';
+import { useAgent, useIsPremium } from '../../hooks/useAgent';
 import { useCollection } from '../../hooks/useRecords';
 import { formatCount } from '../../lib/text';
 
@@ -15,6 +15,7 @@ const SUBSCRIPTION_NOTICE =
 /** What a deletion removes, and what to do before it. */
 export default function DeletionSummary() {
   const navigation = useNavigation();
+  const { subscriptionProductId } = useAgent();
   const isPremium = useIsPremium();
   const listings = useCollection('listings');
   const openHouses = useCollection('openHouses');
@@ -52,7 +53,7 @@ export default function DeletionSummary() {
           onPress={() => navigation.navigate('Export')}
         />
       </RowGroup>
-      {isPremium ? (
+      {isPremium && subscriptionProductId ? (
         <Banner tone="warning" message={SUBSCRIPTION_NOTICE} />
       ) : (
         <AppText variant="secondary">{SUBSCRIPTION_NOTICE}</AppText>

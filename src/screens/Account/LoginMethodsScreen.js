@@ -26,7 +26,7 @@ export default function LoginMethodsScreen({ navigation }) {
   const authorize = useAuthorization();
   const sendAccountRequest = useAccountRequest();
   const { confirmIdentity, sendReauthenticated, sheetProps } = useReauthentication();
-  const { runRequest, busyName, error } = useRequestRunner();
+  const { runRequest, runningName, error } = useRequestRunner();
   const providers = selectProviders([...configuredProviderIds, ...loginMethods]);
 
   async function linkProvider({ id, label }) {
@@ -70,7 +70,7 @@ export default function LoginMethodsScreen({ navigation }) {
         label={action}
         aria-label={`${action} ${label}`}
         variant={isLinked ? 'plain' : 'tinted'}
-        isBusy={busyName === id}
+        isBusy={runningName === id}
         style={styles.action}
         onPress={() => runRequest(id, () => (isLinked ? unlinkProvider(provider) : linkProvider(provider)))}
       />
@@ -87,13 +87,13 @@ export default function LoginMethodsScreen({ navigation }) {
         <SectionLabel label="Email and password" />
         <RowGroup>
           <ListRow
-            icon="mail-outline"
+            icon="at-outline"
             label="Change email"
             description={email}
             onPress={() => navigation.navigate('ChangeEmail')}
           />
           <ListRow
-            icon="key-outline"
+            icon="lock-closed-outline"
             label={loginMethods.includes('password') ? 'Change password' : 'Set a password'}
             onPress={() => navigation.navigate('ChangePassword')}
           />

@@ -16,7 +16,7 @@ export default function ReauthenticationForm({ onConfirm }) {
   const { showToast } = useFeedback();
   const authorize = useAuthorization();
   const form = useAccountForm({ password: '' }, reauthenticate);
-  const { runRequest, busyName } = form.runner;
+  const { runRequest, runningName } = form.runner;
   const hasPassword = loginMethods.includes('password');
 
   async function reauthenticate(body) {
@@ -51,7 +51,7 @@ export default function ReauthenticationForm({ onConfirm }) {
           label={`Confirm with ${label}`}
           icon={icon}
           variant={!hasPassword && index === 0 ? 'solid' : 'plain'}
-          isBusy={busyName === id}
+          isBusy={runningName === id}
           onPress={() => runRequest(id, () => reauthenticateWithProvider(id))}
         />
       ))}
@@ -59,7 +59,7 @@ export default function ReauthenticationForm({ onConfirm }) {
         <Button
           label="Forgot password? Email me a link"
           variant="text"
-          isBusy={busyName === 'reset'}
+          isBusy={runningName === 'reset'}
           onPress={() => runRequest('reset', sendResetLink)}
         />
       )}

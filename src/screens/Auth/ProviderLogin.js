@@ -50,7 +50,7 @@ export default function ProviderLogin({ runner }) {
             aria-label={`Continue with ${provider.label}`}
             icon={provider.icon}
             variant="plain"
-            isBusy={runner.busyName === provider.id}
+            isBusy={runner.runningName === provider.id}
             onPress={() => runner.runRequest(provider.id, () => logInWithProvider(provider))}
             style={common.fill}
           />

@@ -51,7 +51,7 @@ export default function useAccountForm(initialValues, onSubmit) {
     getFieldProps,
     submitForm,
     runner,
-    isSubmitting: runner.busyName === 'submit',
+    isSubmitting: runner.runningName === 'submit',
     errorMessage: runner.error && !hasServerFieldError ? describeError(runner.error) : undefined,
   };
 }

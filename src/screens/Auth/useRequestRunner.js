@@ -1,28 +1,21 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-/**
- * Runs one online request at a time. `runRequest(name, sendRequest)` does nothing while another runs.
- * `busyName` is the name of the running request, and `error` is what the last one threw.
- */
+import useExclusiveAction from '../../hooks/useExclusiveAction';
+
+/** useExclusiveAction for online requests. `error` is what the last `runRequest(name, sendRequest)` threw. */
 export default function useRequestRunner() {
-  const [busyName, setBusyName] = useState(null);
+  const [runningName, runAction] = useExclusiveAction();
   const [error, setError] = useState(null);
-  const isRunning = useRef(false);
 
-  async function runRequest(name, sendRequest) {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setBusyName(name);
-    setError(null);
-    try {
-      await sendRequest();
-    } catch (requestError) {
-      setError(requestError);
-    } finally {
-      isRunning.current = false;
-      setBusyName(null);
-    }
-  }
+  const runRequest = (name, sendRequest) =>
+    runAction(name, async () => {
+      setError(null);
+      try {
+        await sendRequest();
+      } catch (requestError) {
+        setError(requestError);
+      }
+    });
 
-  return { runRequest, busyName, error, clearError: () => setError(null) };
+  return { runRequest, runningName, error, clearError: () => setError(null) };
 }

@@ -11,8 +11,8 @@ import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import { useApi, useSyncEngine } from '../../hooks/useRuntime';
 import useWrite from '../../hooks/useWrite';
+import { checkEmail } from '../../lib/accountForm';
 import { describeError } from '../../lib/errorMessages';
-import { checkOptionalEmail } from '../../lib/profile';
 import { cleanEmail } from '../../lib/text';
 import common from '../../styles/common';
 
@@ -34,7 +34,7 @@ export default function CrmAddressForm() {
 
   /** Resolves to whether the address is valid and stored. */
   async function storeAddress() {
-    const message = address ? checkOptionalEmail(address) : 'Enter your CRM’s lead email address.';
+    const message = checkEmail(address, 'Enter your CRM’s lead email address.');
     setFieldError(message);
     if (message) return false;
     Keyboard.dismiss();

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import StatusCard from './StatusCard';
 import SyncIssueCard from './SyncIssueCard';
@@ -48,7 +47,7 @@ export default function SyncStatusScreen() {
   return (
     <Screen>
       <Header title="Sync status" />
-      <FlashList
+      <FlatList
         data={issues}
         keyExtractor={(issue) => issue.id}
         renderItem={({ item }) => (
@@ -59,7 +58,6 @@ export default function SyncStatusScreen() {
         ListHeaderComponent={header}
         ListFooterComponent={footer || null}
         contentContainerStyle={listPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refreshing}
         onRefresh={onRefresh}
       />

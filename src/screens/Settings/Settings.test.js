@@ -117,7 +117,7 @@ describe('profile', () => {
     for (const message of [
       'Enter your name.',
       'Check this number and its country.',
-      'Enter an email like name@example.com.',
+      'That doesn’t look like an email address.',
     ]) {
       expect(screen.getByText(message)).toBeOnTheScreen();
     }
@@ -181,7 +181,7 @@ describe('CRM connection', () => {
     await fillField(app, ADDRESS_LABEL, 'followupboss.me');
     await pressButton(app, 'Save address');
 
-    expect(screen.getByText('Enter an email like name@example.com.')).toBeOnTheScreen();
+    expect(screen.getByText('That doesn’t look like an email address.')).toBeOnTheScreen();
     expect(app.listMutations()).toEqual([]);
   });
 
