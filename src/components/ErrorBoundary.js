@@ -2,7 +2,10 @@ import { Component } from 'react';
 
 import RecoveryScreen from './RecoveryScreen';
 
-/** Retrying mounts the children again. The kiosk lock lives in the store above, so it holds. */
+/**
+ * Retrying mounts the children again. The kiosk lock lives in the store above, so it holds.
+ * `recoveryAction` is an optional second button.
+ */
 export default class ErrorBoundary extends Component {
   state = { hasFailed: false };
 
@@ -12,7 +15,7 @@ export default class ErrorBoundary extends Component {
 
   render() {
     return this.state.hasFailed ? (
-      <RecoveryScreen onRetry={() => this.setState({ hasFailed: false })} />
+      <RecoveryScreen onRetry={() => this.setState({ hasFailed: false })}>{this.props.recoveryAction}</RecoveryScreen>
     ) : (
       this.props.children
     );

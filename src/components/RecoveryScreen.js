@@ -2,7 +2,7 @@ import Button from './ui/Button';
 import EmptyState from './ui/EmptyState';
 import Screen from './ui/Screen';
 
-export default function RecoveryScreen({ onRetry }) {
+export default function RecoveryScreen({ onRetry, children }) {
   return (
     <Screen>
       <EmptyState
@@ -12,6 +12,7 @@ export default function RecoveryScreen({ onRetry }) {
         message="Every sign-in so far is saved. Try again to pick up where you were."
       >
         <Button label="Try again" onPress={onRetry} />
+        {children}
       </EmptyState>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
 import FeedbackHost from './FeedbackHost';
 import IconButton from './IconButton';
+import SheetScrollView from './SheetScrollView';
 import { ANIMATION_DURATION_MS, GUTTER, RADIUS, SPACING } from '../../constants/theme';
 import common from '../../styles/common';
 import { useThemedStyles } from '../../styles/useTheme';
@@ -80,17 +81,7 @@ export default function Sheet({ isVisible, title, subtitle, onClose, onHidden, i
           </View>
           <IconButton icon="close" label="Close" variant="bare" onPress={onClose} />
         </View>
-        {isList ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {isList ? children : <SheetScrollView isKeyboardVisible={keyboardHeight > 0}>{children}</SheetScrollView>}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       {isVisible && <FeedbackHost />}
@@ -128,7 +119,5 @@ const createStyles = ({ colors }) =>
       paddingRight: SPACING.sm,
       paddingVertical: SPACING.sm,
     },
-    scroller: { flexGrow: 0 },
-    content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
     footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
   });
