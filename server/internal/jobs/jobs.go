@@ -34,6 +34,7 @@ func Run(ctx context.Context, operations *service.Service, redisClient *redis.Cl
 	startJob("remove orphaned messages", tickInterval, operations.RemoveOrphanedMessages)
 	startJob("enqueue due deliveries", tickInterval, queue.enqueueDueDeliveries)
 	startJob("prune idempotency keys", pruneInterval, operations.PruneIdempotencyKeys)
+	startJob("revoke grants", time.Minute, operations.RevokeDueGrants)
 	startJob("remove abandoned uploads", pruneInterval, operations.Media.RemoveAbandonedUploads)
 	if settings := operations.Config.Mail; settings.BounceAddress != "" {
 		mailbox := email.Mailbox{
