@@ -109,7 +109,50 @@ test('photos added offline survive a restart and upload later in the chosen orde
       [601, false],
       [602, true],
     ]);
-  await expect(page.getByText('Not uploaded yet')).toBeHidden();
+  await expect(page.getByText('On device')).toBeHidden();
+});
+
+test('a photo replaces another in a listing that has 30', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  await client.createListing({ photos: Array(30).fill('kitchen') });
+  const page = await openApp(client);
+  await page.getByRole('button', { name: /^48 Ridgeline Terrace/ }).click();
+  await clickButton(page, 'Edit');
+
+  await clickButton(page, 'Remove photo 1');
+  await pickPhotos(page, [await createPhotoFile(page, 601, 400)]);
+  await clickButton(page, 'Make photo 30 the cover');
+  await clickButton(page, 'Save');
+
+  await expect.poll(async () => (await fetchPhotoOrder(client)).slice(29)).toEqual([[601, true]]);
+});
+
+test('a tap on a drag handle after a swipe leaves the photos editable', async ({ createAgent, openApp }) => {
+  const page = await openApp(await createAgent());
+  await fillNewListing(page);
+  await page.getByText('Details', { exact: true }).hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 100, { steps: 60 });
+  await page.mouse.up();
+
+  await page.getByRole('button', { name: 'Reorder photo 2' }).click({ delay: 100 });
+  await clickButton(page, 'Remove photo 3');
+
+  await expect(page.getByText('Photos · 2 of 30')).toBeVisible();
+});
+
+test('saving scrolls to an invalid field below a long photo list', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  await client.createListing({ photos: Array(12).fill('kitchen') });
+  const page = await openApp(client);
+  await page.getByRole('button', { name: /^48 Ridgeline Terrace/ }).click();
+  await clickButton(page, 'Edit');
+  await fillField(page, 'Beds', 'many');
+  await page.getByRole('button', { name: 'Reorder photo 1', exact: true }).scrollIntoViewIfNeeded();
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText('Enter a number, like 3.')).toBeInViewport({ ratio: 1 });
 });
 
 test('a file that is not a photo is reported, and the others are added', async ({ createAgent, openApp }) => {

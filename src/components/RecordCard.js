@@ -7,12 +7,8 @@ import Divider from './ui/Divider';
 import Icon from './ui/Icon';
 import IconTile from './ui/IconTile';
 import { SPACING } from '../constants/theme';
+import { SYNC_BADGES } from '../lib/syncBadges';
 import common from '../styles/common';
-
-const SYNC_BADGES = {
-  pending: { label: 'On device', tone: 'warning', icon: 'cloud-offline-outline' },
-  failed: { label: 'Needs attention', tone: 'danger', icon: 'alert-circle' },
-};
 
 /** The row of a question set or an email template. `children` is an excerpt of its content. */
 export default function RecordCard({ icon, title, subtitle, syncState, onPress, children }) {

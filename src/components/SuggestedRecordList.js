@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import FirstSyncState from './FirstSyncState';
 import Button from './ui/Button';
@@ -42,19 +41,16 @@ export default function SuggestedRecordList({ records, renderItem, header, empty
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={rows}
       renderItem={renderItem}
       keyExtractor={(record) => record.id}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={listPadding}
       {...refreshProps}
     />
   );
 }
-
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const styles = StyleSheet.create({
   header: { marginBottom: SPACING.md },

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import useFeedback from './useFeedback';
 import { useSyncEngine } from './useRuntime';
@@ -9,8 +10,10 @@ import { isPhotoUpload } from '../sync/mutationTypes';
 
 /** Returns the listing's photo uploads that are pending or have failed, in the order of the queue. */
 export function usePhotoUploads(listingId) {
-  return useSyncStatus((status) => status.mutations).filter(
-    (mutation) => isPhotoUpload(mutation) && mutation.body.listingId === listingId,
+  const mutations = useSyncStatus((status) => status.mutations);
+  return useMemo(
+    () => mutations.filter((mutation) => isPhotoUpload(mutation) && mutation.body.listingId === listingId),
+    [listingId, mutations],
   );
 }
 

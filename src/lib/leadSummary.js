@@ -1,11 +1,8 @@
 import { getEmailBadge } from './emailHistory';
 import { formatVisitCount } from './leadRows';
+import { SYNC_BADGES } from './syncBadges';
 import { joinDetails } from './text';
 
-const SYNC_BADGES = {
-  pending: { label: 'On device', tone: 'warning', icon: 'cloud-offline-outline' },
-  failed: { label: 'Needs attention', tone: 'danger' },
-};
 const LOCKED_BADGE = { label: 'Locked', tone: 'neutral', icon: 'lock-closed' };
 const SOURCE_LABELS = { kiosk: 'Kiosk', qr: 'QR code', manual: 'Added by hand' };
 const BUYER_AGENT_LABELS = { true: 'Has an agent', false: 'No agent' };

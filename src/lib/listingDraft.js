@@ -1,3 +1,4 @@
+import { moveItem } from './arrays';
 import { arrangePhotos } from './listing';
 import { MAX_PHOTO_COUNT } from '../constants/limits';
 
@@ -38,9 +39,7 @@ export function removePhoto(draft, photos, photoId) {
 }
 
 export function movePhoto(draft, photos, fromIndex, toIndex) {
-  const movedPhotos = [...photos];
-  movedPhotos.splice(toIndex, 0, ...movedPhotos.splice(fromIndex, 1));
-  return setPhotoOrder(draft, movedPhotos);
+  return setPhotoOrder(draft, moveItem(photos, fromIndex, toIndex));
 }
 
 export function setCoverPhoto(draft, photos, photoId) {

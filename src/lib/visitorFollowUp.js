@@ -1,4 +1,5 @@
 import { findCurrentMessage, listVisitorMessages } from './emailHistory';
+import { findExclusionReason } from './followUpEligibility';
 import { getOpenHouseStatus } from './openHouse';
 import { formatCount } from './text';
 
@@ -10,20 +11,23 @@ const SUPPRESSION_STATES = {
   },
 };
 
+const EXCLUSION_STATES = {
+  noEmail: { notice: 'They left no email address.', action: 'addEmail' },
+  noConsent: { notice: 'They haven’t agreed to email, so no follow-up goes out.', action: 'recordConsent' },
+  skipped: { notice: 'You stopped the follow-up for this visitor.', action: 'resume' },
+  represented: { notice: 'This open house skips visitors who have an agent.' },
+};
+
 const isUnsent = (message) => message.status === 'queued' || message.status === 'failed';
 
-/** Returns the state of a visitor whom the server does not email. It mirrors FollowUpRules.IsEligible. */
+/** Returns the state of a visitor whom the server does not email. */
 function findExclusion({ visitor, openHouse, hasBuyerAgent, isPremium }) {
-  if (!visitor.email) return { notice: 'They left no email address.', action: 'addEmail' };
-  if (!visitor.consent)
-    return { notice: 'They haven’t agreed to email, so no follow-up goes out.', action: 'recordConsent' };
-  if (visitor.isFollowUpSkipped) return { notice: 'You stopped the follow-up for this visitor.', action: 'resume' };
+  const reason = findExclusionReason(visitor, openHouse, hasBuyerAgent);
+  if (reason) return EXCLUSION_STATES[reason];
   if (!openHouse) return { notice: 'Their open house was deleted, so no follow-up goes out.' };
   if (!openHouse.templateId) return { notice: 'This open house has no follow-up email.', action: 'viewOpenHouse' };
   if (openHouse.isFollowUpCancelled)
     return { notice: 'Follow-ups are stopped for this open house.', action: 'viewOpenHouse' };
-  if (openHouse.skipsRepresentedVisitors && hasBuyerAgent)
-    return { notice: 'This open house skips visitors who have an agent.' };
   if (openHouse.isFollowUpEnabled) return undefined;
   if (!isPremium) return { notice: 'Automatic follow-ups come with Premium.', action: 'upgrade' };
   return openHouse.endedAt && { notice: 'Follow-ups haven’t been sent for this open house.', action: 'viewOpenHouse' };

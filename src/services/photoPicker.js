@@ -30,17 +30,28 @@ const openLibrary = (limit) =>
     orderedSelection: true,
   });
 
+/** Resolves to the picker's result, or to undefined when a permission is denied. */
+async function openCamera() {
+  if (!(await requestCameraPermissionsAsync()).granted) return undefined;
+  try {
+    return await launchCameraAsync({ mediaTypes: 'images' });
+  } catch (error) {
+    // Before Android 10, the launch also asks for the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return undefined;
+    throw error;
+  }
+}
+
 export default {
   /**
    * Picks up to `limit` photos from `source`, 'library' or 'camera', and puts them in the file store as JPEG.
    * Resolves to `{ status: 'picked' | 'cancelled' | 'denied', photos: [{ id, width, height }], failedCount? }`.
    */
   async pickPhotos({ source, limit }) {
-    const isCamera = source === 'camera';
-    if (isCamera && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied', photos: [] };
-    const { canceled, assets } = await (isCamera ? launchCameraAsync({ mediaTypes: 'images' }) : openLibrary(limit));
-    if (canceled) return { status: 'cancelled', photos: [] };
+    const result = await (source === 'camera' ? openCamera() : openLibrary(limit));
+    if (!result) return { status: 'denied', photos: [] };
+    if (result.canceled) return { status: 'cancelled', photos: [] };
     // Android's fallback picker ignores selectionLimit.
-    return storePickedPhotos(assets.slice(0, limit), storeAsset);
+    return storePickedPhotos(result.assets.slice(0, limit), storeAsset);
   },
 };

@@ -14,6 +14,7 @@ import Screen from '../../components/ui/Screen';
 import ScreenScrollView from '../../components/ui/ScreenScrollView';
 import SectionLabel from '../../components/ui/SectionLabel';
 import useDiscardPrompt from '../../hooks/useDiscardPrompt';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import { useCollection, useRecord } from '../../hooks/useRecords';
 import { useClock } from '../../hooks/useRuntime';
@@ -30,6 +31,7 @@ export default function LeadEditor({ visitor, openHouseId }) {
   const { showToast } = useFeedback();
   const openHouses = useCollection('openHouses');
   const openHouseOptions = useOpenHouseOptions();
+  const [newVisitorId] = useState(generateId);
   const [initialVisitor] = useState(visitor);
   const [initialForm] = useState(() =>
     buildVisitorForm(visitor, openHouses.get(openHouseId ?? openHouseOptions[0]?.value)),
@@ -37,7 +39,7 @@ export default function LeadEditor({ visitor, openHouseId }) {
   const [form, setForm] = useState(initialForm);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const contactRef = useRef(null);
-  const isSaving = useRef(false);
+  const [, runAction] = useExclusiveAction();
   const allowLeave = useDiscardPrompt(JSON.stringify(form) !== JSON.stringify(initialForm));
 
   const openHouse = openHouses.get(form.openHouseId);
@@ -53,14 +55,13 @@ export default function LeadEditor({ visitor, openHouseId }) {
   function storeVisitor() {
     if (!visitor) {
       const body = { ...values, openHouseId: openHouse.id, source: 'manual', createdAt: clock.getTimestamp() };
-      return write({ type: 'putVisitor', recordId: generateId(), body });
+      return write({ type: 'putVisitor', recordId: newVisitorId, body });
     }
     const body = buildVisitorPatch(initialVisitor, values);
     return Object.keys(body).length === 0 || write({ type: 'patchVisitor', recordId: visitor.id, body });
   }
 
-  async function submitForm() {
-    if (isSaving.current) return;
+  async function saveVisitor() {
     setIsSubmitted(true);
     const [invalidField] = Object.keys(errors);
     if (invalidField || isOpenHouseMissing) {
@@ -68,15 +69,13 @@ export default function LeadEditor({ visitor, openHouseId }) {
       if (!isFocused) showToast('Not saved yet. Check the fields marked in red.', 'warning');
       return;
     }
-    isSaving.current = true;
-    if (!(await storeVisitor())) {
-      isSaving.current = false;
-      return;
-    }
+    if (!(await storeVisitor())) return;
     allowLeave();
     navigation.goBack();
     showToast(visitor ? 'Changes saved' : `${values.firstName} added`);
   }
+
+  const submitForm = () => runAction('save', saveVisitor);
 
   return (
     <Screen>

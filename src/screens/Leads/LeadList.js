@@ -1,18 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import DayHeading from './DayHeading';
 import LeadCard from './LeadCard';
-import ListCell from '../../components/ListCell';
 import { SPACING } from '../../constants/theme';
 import useRefresh from '../../hooks/useRefresh';
 import { insertDayHeadings } from '../../lib/leadRows';
 import useListPadding from '../../styles/useListPadding';
 
-// With the default, a lead that arrives at the top would be inserted out of view.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
+// The rows that fill a tablet, and the number of screen heights that stay mounted.
+const INITIAL_ROW_COUNT = 14;
+const WINDOW_SIZE = 9;
 
 export default memo(LeadList);
 
@@ -25,18 +24,17 @@ function LeadList({ rows, scrollKey }) {
 
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current.scrollToTop({ animated: false });
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={listPadding}
@@ -46,7 +44,6 @@ function LeadList({ rows, scrollKey }) {
 }
 
 const getItemKey = (item) => item.id;
-const getItemType = (item) => (item.isHeading ? 'heading' : 'lead');
 
 function renderItem({ item }) {
   return (

@@ -110,6 +110,17 @@ describe('the lead list', () => {
     expect(new Set(getLeadSummary.mock.calls.map(([row]) => row.id))).toEqual(new Set([omar.id]));
   });
 
+  test('mounts only the first rows of a long list', async () => {
+    const visitors = Array.from({ length: 500 }, (_, index) =>
+      buildVisitor(openHouse, { email: `${index}@example.com` }),
+    );
+
+    await renderLeads({ visitors });
+
+    await screen.findByText('500 leads');
+    expect(screen.getAllByText('Maya Okafor').length).toBeLessThan(50);
+  });
+
   test('shows the answer about an agent and marks a recent sign-in in the list of an open house', async () => {
     await renderLeads({ route: ['OpenHouseDetail', { openHouseId: openHouse.id }] });
 

@@ -11,12 +11,8 @@ import Icon from '../../components/ui/Icon';
 import { SPACING } from '../../constants/theme';
 import { useListingPhotos } from '../../hooks/useListingPhotos';
 import { formatFacts, formatPrice, getListingStatus } from '../../lib/listing';
+import { SYNC_BADGES } from '../../lib/syncBadges';
 import common from '../../styles/common';
-
-const SYNC_BADGES = {
-  failed: { label: 'Upload failed', tone: 'danger', icon: 'alert-circle' },
-  pending: { label: 'Not uploaded yet', tone: 'warning', icon: 'cloud-upload-outline' },
-};
 
 export default memo(function ListingCard({ listing, activity }) {
   const navigation = useNavigation();

@@ -16,6 +16,7 @@ import ScreenScrollView from '../../components/ui/ScreenScrollView';
 import SectionLabel from '../../components/ui/SectionLabel';
 import { SPACING } from '../../constants/theme';
 import useConfirmDeletion from '../../hooks/useConfirmDeletion';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import { useListingPhotos } from '../../hooks/useListingPhotos';
 import useNow from '../../hooks/useNow';
@@ -37,6 +38,7 @@ export default function ListingDetailScreen({ navigation, route }) {
   const write = useWrite();
   const confirmDeletion = useConfirmDeletion();
   const { showToast } = useFeedback();
+  const [, runAction] = useExclusiveAction();
 
   async function deleteListing() {
     const visitorCount = await confirmDeletion({ noun: 'listing', openHouseIds: openHouses.map(({ id }) => id) });
@@ -93,7 +95,12 @@ export default function ListingDetailScreen({ navigation, route }) {
             </Card>
           </>
         ) : null}
-        <Button label="Delete listing" icon="trash-outline" variant="danger" onPress={deleteListing} />
+        <Button
+          label="Delete listing"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => runAction('delete', deleteListing)}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,13 +1,12 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import AddPhotosButton from './AddPhotosButton';
 import ListingFields from './ListingFields';
 import PhotoRow from './PhotoRow';
 import useListingDraft from './useListingDraft';
-import { DRAG_ACTIVATION_DISTANCE } from '../../components/ReorderHandle';
+import ReorderableList from '../../components/ReorderableList';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
@@ -21,13 +20,14 @@ import { getStreet } from '../../lib/listing';
 import { addPhotos, movePhoto, removePhoto, setCoverPhoto } from '../../lib/listingDraft';
 import { validateListing } from '../../lib/listingForm';
 import common from '../../styles/common';
-import useListPadding from '../../styles/useListPadding';
 import { useThemedStyles } from '../../styles/useTheme';
 
-/** The photo list is the screen's only scroller, so that a drag can scroll it. The form is its footer. */
+// Room above a field's input for its label.
+const LABEL_CLEARANCE = 48;
+
+/** The form is the footer of the photo list. */
 export default function ListingEditor({ listing, draftStorage, onSaved }) {
   const styles = useThemedStyles(createStyles);
-  const listPadding = useListPadding();
   const { showToast } = useFeedback();
   const { listingId, fields, photos, setField, editPhotos, saveDraft } = useListingDraft(listing, draftStorage);
   const uploads = usePhotoUploads(listingId);
@@ -38,29 +38,42 @@ export default function ListingEditor({ listing, draftStorage, onSaved }) {
 
   const clearError = (name) => setErrors((current) => ({ ...current, [name]: undefined }));
 
+  /** Scrolls the field to the top, because the system leaves its error message under the keyboard. */
+  function revealField(name) {
+    const input = fieldsRef.current.getInput(name);
+    input.measureLayout(listRef.current.getScrollResponder().getInnerViewRef(), (_, top) =>
+      listRef.current.scrollToOffset({ offset: top - LABEL_CLEARANCE, animated: false }),
+    );
+    input.focus();
+  }
+
   async function saveListing() {
     const { values, errors: newErrors } = validateListing(fields, photos);
     const [invalidName] = Object.keys(newErrors);
     setErrors(newErrors);
     if (invalidName === 'photos') listRef.current.scrollToOffset({ offset: 0 });
-    else if (invalidName) fieldsRef.current.focusField(invalidName);
+    else if (invalidName) revealField(invalidName);
     else if (await saveDraft(values)) {
       showToast('Listing saved');
       onSaved(listingId);
     }
   }
 
-  const renderPhoto = ({ item: photo, drag, isActive }) => (
-    <PhotoRow
-      photo={photo}
-      photoCount={photos.length}
-      upload={uploads.find(({ recordId }) => recordId === photo.id)}
-      isDragged={isActive}
-      onDrag={drag}
-      onMove={(toIndex) => editPhotos(movePhoto, photo.position, toIndex)}
-      onSetCover={() => editPhotos(setCoverPhoto, photo.id)}
-      onRemove={() => editPhotos(removePhoto, photo.id)}
-    />
+  // Stable while the agent types, so that a keystroke renders no photo row.
+  const renderPhoto = useCallback(
+    ({ item: photo, drag, isActive }) => (
+      <PhotoRow
+        photo={photo}
+        photoCount={photos.length}
+        upload={uploads.find(({ recordId }) => recordId === photo.id)}
+        isDragged={isActive}
+        onDrag={drag}
+        onMove={(toIndex) => editPhotos(movePhoto, photo.position, toIndex)}
+        onSetCover={() => editPhotos(setCoverPhoto, photo.id)}
+        onRemove={() => editPhotos(removePhoto, photo.id)}
+      />
+    ),
+    [editPhotos, photos.length, uploads],
   );
 
   const header = (
@@ -105,21 +118,16 @@ export default function ListingEditor({ listing, draftStorage, onSaved }) {
       </Header>
       {/* Android keeps the focused field visible when the list shrinks; iOS does when its insets change. */}
       <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={common.fill}>
-        <DraggableFlatList
+        <ReorderableList
           ref={listRef}
           data={photos}
-          keyExtractor={(photo) => photo.id}
           renderItem={renderPhoto}
-          onDragEnd={({ from, to }) => from !== to && editPhotos(movePhoto, from, to)}
-          activationDistance={DRAG_ACTIVATION_DISTANCE}
+          onMove={(fromIndex, toIndex) => editPhotos(movePhoto, fromIndex, toIndex)}
           initialNumToRender={MAX_PHOTO_COUNT}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          containerStyle={common.fill}
-          contentContainerStyle={listPadding}
         />
       </KeyboardAvoidingView>
     </Screen>

@@ -9,18 +9,22 @@ import common from '../../styles/common';
 // The number pad on iOS has no return key, and no way to type "729k".
 const NUMBER_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
-/** `ref` gets `focusField(name)`. */
+/** `ref` gets `getInput(name)`. */
 export default function ListingFields({ ref, fields, errors, onChange }) {
   const [inputs] = useState(() => new Map());
-  const focusField = (name) => inputs.get(name).focus();
-  useImperativeHandle(ref, () => ({ focusField }));
+  const getInput = (name) => inputs.get(name);
+  useImperativeHandle(ref, () => ({ getInput }));
 
   const getProps = (name, nextName) => ({
     ref: (input) => void inputs.set(name, input),
     value: fields[name],
     error: errors[name],
     onChangeText: (text) => onChange(name, text),
-    ...(nextName && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => focusField(nextName) }),
+    ...(nextName && {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => getInput(nextName).focus(),
+    }),
   });
   const getNumberProps = (name, nextName) => ({
     ...getProps(name, nextName),

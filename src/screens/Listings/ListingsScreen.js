@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import ListingCard from './ListingCard';
 import FirstSyncState from '../../components/FirstSyncState';
@@ -25,8 +25,9 @@ import useListPadding from '../../styles/useListPadding';
 
 const FILTERS = [{ value: undefined, label: 'All' }, ...LISTING_STATUSES];
 const CELL_PADDING = SPACING.md / 2;
-// A new listing goes to the top, where it must be visible.
-const SCROLL_ANCHORING = { disabled: true };
+// Each card holds a decoded photo, so few are mounted: the first rows, then this number of screen heights.
+const INITIAL_ROW_COUNT = 4;
+const WINDOW_SIZE = 7;
 
 export default function ListingsScreen({ navigation }) {
   const listings = useCollection('listings');
@@ -37,6 +38,8 @@ export default function ListingsScreen({ navigation }) {
   const { paddingHorizontal, paddingBottom } = useListPadding();
   const columnCount = useWindowDimensions().width >= TABLET_MIN_WIDTH ? 2 : 1;
   const [statusFilter, setStatusFilter] = useState();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   usePhotoCache();
 
   const rows = useMemo(() => {
@@ -103,13 +106,19 @@ export default function ListingsScreen({ navigation }) {
           <Button label="Show all listings" variant="tinted" onPress={() => setStatusFilter(undefined)} />
         </EmptyState>
       ) : (
-        <FlashList
+        <FlatList
+          ref={listRef}
           key={`${statusFilter}/${columnCount}`}
           data={rows}
           numColumns={columnCount}
           keyExtractor={(row) => row.listing.id}
-          renderItem={renderRow}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          renderItem={({ item }) => (
+            <View style={[styles.cell, columnCount > 1 && styles.halfWidth]}>
+              <ListingCard listing={item.listing} activity={item.activity} />
+            </View>
+          )}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={WINDOW_SIZE}
           contentContainerStyle={{ paddingHorizontal: paddingHorizontal - CELL_PADDING, paddingBottom }}
           {...refreshProps}
         />
@@ -118,12 +127,7 @@ export default function ListingsScreen({ navigation }) {
   );
 }
 
-const renderRow = ({ item }) => (
-  <View style={styles.cell}>
-    <ListingCard listing={item.listing} activity={item.activity} />
-  </View>
-);
-
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.md },
+  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.md },
+  halfWidth: { width: '50%' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import useDiscardPrompt from '../../hooks/useDiscardPrompt';
 import { useListingPhotos } from '../../hooks/useListingPhotos';
@@ -30,15 +30,19 @@ export default function useListingDraft(listing, { restoredDraft, storeDraft, de
     else deleteDraft();
   }, [deleteDraft, draft, hasChanges, storeDraft]);
 
+  /** Applies `edit`, a photo function of lib/listingDraft.js, with its remaining arguments. */
+  const editPhotos = useCallback(
+    (edit, ...args) => setDraft((current) => edit(current, listDraftPhotos(current, savedPhotos), ...args)),
+    [savedPhotos],
+  );
+
   return {
     listingId: draft.listingId,
     fields: { ...savedFields, ...draft.fields },
     photos,
+    editPhotos,
 
     setField: (name, text) => setDraft((current) => ({ ...current, fields: { ...current.fields, [name]: text } })),
-
-    /** Applies `edit`, a photo function of lib/listingDraft.js, with its remaining arguments. */
-    editPhotos: (edit, ...args) => setDraft((current) => edit(current, listDraftPhotos(current, savedPhotos), ...args)),
 
     /** Resolves to whether this call saved the draft. */
     async saveDraft(values) {
