@@ -35,6 +35,7 @@ export function createFakeFileStore(server) {
       return { status: response.status, text: await response.text() };
     },
     writeExport: jest.fn(async (fileName) => `file:///exports/${fileName}`),
+    clearCaches: jest.fn(async () => {}),
     deleteAllFiles: jest.fn(async () => storedTimes.clear()),
   };
 }

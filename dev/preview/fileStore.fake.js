@@ -84,6 +84,7 @@ export function createFakeFileStore() {
       return postForm(url, form, options);
     },
     writeExport: async (fileName, text) => `${URL.createObjectURL(new Blob([text], { type: 'text/csv' }))}#${fileName}`,
+    clearCaches: async () => {},
     deleteAllFiles: () => Promise.all([...urisById.keys()].map(deletePhoto)),
   };
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 export const STALL_TIMEOUT_MS = 45_000;
 
@@ -113,6 +114,12 @@ export default {
     const file = new File(directory, fileName);
     file.write(text);
     return file.uri;
+  },
+
+  /** Deletes the last export, and the images that screens have cached. */
+  async clearCaches() {
+    deleteIfExists(getExportDirectory());
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
   async deleteAllFiles() {

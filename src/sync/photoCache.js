@@ -25,7 +25,7 @@ function listRequiredPhotos(engine, now) {
 }
 
 /** Resolves to the JSON of every agent's drafts and outbox. An unreadable entry still protects its photos. */
-async function readUnsentData(storage) {
+export async function readUnsentData(storage) {
   const keys = (await storage.getAllKeys()).filter((key) => isDraftKey(key) || isOutboxKey(key));
   const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
   return pairs.map(([, value]) => value).join('\n');
