@@ -29,8 +29,9 @@ func (a *App) newRouter(shutdown <-chan struct{}) *echo.Echo {
 		router.Use(middleware.CORSWithConfig(middleware.CORSConfig{AllowOrigins: a.options.CORSOrigins, ExposeHeaders: []string{"Date"}}))
 	}
 
-	router.GET("/healthz", func(c *echo.Context) error { return c.String(http.StatusOK, "ok") })
-	router.GET("/readyz", a.checkReadiness)
+	probeMethods := []string{http.MethodGet, http.MethodHead}
+	router.Match(probeMethods, "/healthz", func(c *echo.Context) error { return c.String(http.StatusOK, "ok") })
+	router.Match(probeMethods, "/readyz", a.checkReadiness)
 	api.RegisterRoutes(router, a.Service, shutdown)
 	web.RegisterRoutes(router, a.Service)
 	return router
