@@ -1,7 +1,10 @@
 package model
 
 import (
+	"crypto/hmac"
 	"crypto/rand"
+	"crypto/sha256"
+	"encoding/base32"
 	"fmt"
 	"math/big"
 	"strings"
@@ -18,6 +21,13 @@ func GenerateToken() string {
 // GenerateShortToken returns a token for a link that is printed in public.
 func GenerateShortToken() string {
 	return GenerateToken()[:shortTokenLength]
+}
+
+// DeriveShortToken returns a short token that depends only on secret and subject.
+func DeriveShortToken(secret, subject string) string {
+	digest := hmac.New(sha256.New, []byte(secret))
+	digest.Write([]byte(subject))
+	return strings.ToLower(base32.StdEncoding.EncodeToString(digest.Sum(nil)))[:shortTokenLength]
 }
 
 // GenerateNumericCode returns six random digits.

@@ -20,7 +20,7 @@ func (s *Service) PutListing(ctx context.Context, agentID, listingID uuid.UUID, 
 		listing, err := getRecordOrDefault(ctx, tx, listingID, model.Listing{
 			Record:   model.Record{ID: listingID},
 			Status:   model.ListingActive,
-			PageSlug: generatePageSlug(input.Address),
+			PageSlug: buildPageSlug(input.Address, s.deriveLinkToken(agentID, listingID)),
 			PhotoIDs: []uuid.UUID{},
 		})
 		if err != nil {
@@ -74,8 +74,8 @@ func (s *Service) DeleteListing(ctx context.Context, agentID, listingID uuid.UUI
 	return nil
 }
 
-func generatePageSlug(address string) string {
+func buildPageSlug(address, token string) string {
 	prefix := slug.Make(address)
 	prefix = prefix[:min(len(prefix), maxSlugPrefixLength)]
-	return strings.TrimLeft(strings.TrimRight(prefix, "-")+"-"+model.GenerateShortToken(), "-")
+	return strings.TrimLeft(strings.TrimRight(prefix, "-")+"-"+token, "-")
 }

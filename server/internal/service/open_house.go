@@ -18,7 +18,7 @@ func (s *Service) PutOpenHouse(ctx context.Context, agentID, openHouseID uuid.UU
 	openHouse, err := writeRecord[model.OpenHouse](ctx, s, agentID, openHouseID, func(tx *store.Transaction) error {
 		openHouse, err := getRecordOrDefault(ctx, tx, openHouseID, model.OpenHouse{
 			Record:            model.Record{ID: openHouseID},
-			PublicToken:       model.GenerateShortToken(),
+			PublicToken:       s.deriveLinkToken(agentID, openHouseID),
 			ReportQuestionIDs: []uuid.UUID{},
 		})
 		if err != nil {
