@@ -12,7 +12,7 @@ import (
 const downloadTimeout = 2 * time.Minute
 
 func (h *Handler) registerMediaRoutes(media *echo.Group) {
-	media.Match([]string{http.MethodGet, http.MethodHead}, "/*", h.servePhotoFile, httpx.LimitRequest(httpx.MaxBodyBytes, downloadTimeout))
+	media.Match(readMethods, "/*", h.servePhotoFile, httpx.LimitRequest(httpx.MaxBodyBytes, downloadTimeout))
 }
 
 func (h *Handler) servePhotoFile(c *echo.Context) error {

@@ -63,6 +63,28 @@ func TestUnknownLinksAnswerWithPage(t *testing.T) {
 	}
 }
 
+func TestSharedLinksAnswerHeadRequest(t *testing.T) {
+	t.Parallel()
+	f := createSignInFixture(t)
+	f.PatchListing(t, f.listing.ID, testserver.JSON{"pagePublished": true})
+	for path, expectedStatus := range map[string]int{
+		f.path: http.StatusOK, "/p/" + f.listing.PageSlug: http.StatusOK, "/a/" + f.PublicToken: http.StatusFound,
+	} {
+		assert.Equal(t, expectedStatus, f.Server.Request(t, http.MethodHead, path, nil).Status, path)
+	}
+}
+
+func TestSignInLinkAcceptsTrailingSlash(t *testing.T) {
+	t.Parallel()
+	f := createSignInFixture(t)
+	f.path += "/"
+
+	page := f.submitForm(t, f.fillForm(t))
+
+	assert.Equal(t, http.StatusSeeOther, page.Status)
+	assert.Len(t, f.listVisitors(t), 1)
+}
+
 func TestUnknownRouteAnswersAPIClientWithJSON(t *testing.T) {
 	t.Parallel()
 

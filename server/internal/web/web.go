@@ -20,6 +20,9 @@ const minCompressedBytes = 1024
 
 var linkTokenPattern = regexp.MustCompile(`^[a-z0-9_-]{1,100}$`)
 
+// readMethods include HEAD, with which link checkers and message previews probe a link.
+var readMethods = []string{http.MethodGet, http.MethodHead}
+
 // Handler serves the public routes.
 type Handler struct {
 	service       *service.Service
@@ -36,24 +39,25 @@ func RegisterRoutes(server *echo.Echo, operations *service.Service) {
 		now:           operations.Now,
 		signInLimiter: httpx.NewRateLimiter(maxSignInsPerMinute, operations.Now),
 	}
+	server.Pre(middleware.RemoveTrailingSlash()) // People type links from signs.
 	pages := server.Group("",
 		renderErrors,
 		httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout),
 		middleware.GzipWithConfig(middleware.GzipConfig{MinLength: minCompressedBytes}),
 	)
 
-	pages.GET("/", showHome)
+	pages.Match(readMethods, "/", showHome)
 	pages.GET("/favicon.svg", sendFavicon)
 	pages.GET("/phone-formats/:country", sendPhoneFormats)
-	pages.GET("/v/:publicToken", h.showSignInForm)
+	pages.Match(readMethods, "/v/:publicToken", h.showSignInForm)
 	pages.POST("/v/:publicToken", h.submitSignInForm)
 	pages.GET("/v/:publicToken/thanks", h.showThanks)
 	pages.GET("/v/:publicToken/contact.vcf", h.sendHostContactCard)
-	pages.GET("/a/:agentToken", h.resolveAgentCode)
+	pages.Match(readMethods, "/a/:agentToken", h.resolveAgentCode)
 	pages.GET("/a/:agentToken/contact.vcf", h.sendAgentContactCard)
-	pages.GET("/p/:pageSlug", h.showProperty)
+	pages.Match(readMethods, "/p/:pageSlug", h.showProperty)
 	pages.GET("/p/:pageSlug/open-house.ics", h.sendCalendarEvent)
-	pages.GET("/r/:reportToken", h.showReport)
+	pages.Match(readMethods, "/r/:reportToken", h.showReport)
 	h.registerAccountRoutes(pages)
 	h.registerEmailRoutes(pages)
 	h.registerMediaRoutes(server.Group("/media"))
