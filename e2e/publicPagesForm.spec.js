@@ -1,5 +1,6 @@
 const { clickButton, expect, fillField } = require('./support/fixtures');
 const { completeSignIn, fillSignInForm, searchCountries, test } = require('./support/publicPages');
+const emailSuggestionCases = require('../server/testdata/email-suggestions.json');
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -45,6 +46,18 @@ test('corrects a mistyped email domain on request', async ({ page }) => {
   await clickButton(page, 'Did you mean maya@gmail.com?');
 
   await expect(getField(page, 'Email')).toHaveValue('maya@gmail.com');
+});
+
+test('suggests the same email addresses as the kiosk', async ({ page }) => {
+  await page.clock.install();
+  for (const { input, expected } of emailSuggestionCases) {
+    await fillField(page, 'Email', input);
+
+    await page.clock.runFor(1000);
+
+    const suggestions = await page.getByRole('button', { name: 'Did you mean' }).allTextContents();
+    expect(suggestions, input).toEqual(expected ? [`Did you mean ${expected}?`] : []);
+  }
 });
 
 test('blocks the submit and focuses a required question that is unanswered', async ({ page, signInForm }) => {

@@ -24,8 +24,9 @@ function isOneEditAway(typed, expected) {
 }
 
 function suggestAddress(address) {
-  const [mailbox, domain] = address.trim().toLowerCase().split('@');
-  if (!domain || COMMON_DOMAINS.includes(domain) || SIMILAR_DOMAINS.includes(domain)) return '';
+  const [mailbox, domain, extraPart] = address.trim().toLowerCase().split('@');
+  if (!mailbox || !domain || extraPart !== undefined) return '';
+  if (COMMON_DOMAINS.includes(domain) || SIMILAR_DOMAINS.includes(domain)) return '';
   const correction = COMMON_DOMAINS.find((commonDomain) => isOneEditAway(domain, commonDomain));
   return correction ? `${mailbox}@${correction}` : '';
 }
