@@ -14,6 +14,7 @@ async function openGallery(page, createAgent) {
 
 for (const colorScheme of ['light', 'dark']) {
   test(`every page passes axe and fits 320 px in ${colorScheme} mode`, async ({ page, publicPaths }) => {
+    test.slow();
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 320, height: 568 });
     for (const [name, path] of Object.entries(publicPaths)) {

@@ -1,5 +1,51 @@
+const fs = require('node:fs');
+
 const { clickButton, expect, fillField, test: baseTest } = require('./fixtures');
-const { HOUR_MS } = require('../../dev/stack/agentClient');
+const { getSamplePhotoPath, HOUR_MS } = require('../../dev/stack/agentClient');
+
+const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh de la Cruz, ABR, CRS';
+const LONG_ADDRESS =
+  '12847 North Lake Shore Promenade Boulevard Building 14 Unit 2207, Rancho Santa Margarita, CA 92688';
+const QUESTION_TYPES = ['yes_no', 'single', 'multi', 'text'];
+
+async function uploadProfilePhoto(client) {
+  const form = new FormData();
+  form.set('photo', new Blob([fs.readFileSync(getSamplePhotoPath('townhouse-exterior'))]), 'photo.jpg');
+  await client.request('POST', '/account/photo', form);
+}
+
+/** The pages of an agent with a profile photo, long texts, no price and 30 questions. */
+async function createLongContentPaths(client) {
+  await uploadProfilePhoto(client);
+  await client.request('PATCH', '/account', {
+    name: LONG_NAME,
+    brokerage: 'Berkshire Meadowbrook International Luxury Properties of Southern California',
+    licenseNumber: 'DRE 01234567',
+    phoneE164: '+49301234567',
+    replyToEmail: 'alexandria.montgomery-featherstonehaugh@berkshiremeadowbrook.example',
+  });
+  const { id: questionSetId, questions } = await client.createQuestionSet(
+    Array.from({ length: 30 }, (_, index) => ({
+      type: QUESTION_TYPES[index % QUESTION_TYPES.length],
+      label: `${index + 1}. Would you like to hear about similar homes in this neighborhood before they are listed?`,
+      options: ['Yes', 'Only if they are within walking distance of an elementary school and a park'],
+      required: index < 3,
+    })),
+  );
+  const listing = await client.createListing({ address: LONG_ADDRESS, photos: ['townhouse-exterior'] });
+  await client.request('PATCH', `/listings/${listing.id}`, { pagePublished: true });
+  const openHouse = await client.createOpenHouse(listing, { questionSetId, notice: 'Cameras are in use on site.' });
+  await client.createVisitor(openHouse, { answers: { [questions[1].id]: questions[1].options[1] } });
+  const { reportToken } = await client.request('PUT', `/open-houses/${openHouse.id}/report`, {
+    questionIds: [questions[1].id],
+  });
+  return {
+    longForm: `/v/${openHouse.publicToken}`,
+    longThanks: `/v/${openHouse.publicToken}/thanks`,
+    longProperty: `/p/${listing.pageSlug}`,
+    longReport: `/r/${reportToken}`,
+  };
+}
 
 const test = baseTest.extend({
   baseURL: ({ stack }, use) => use(stack.apiUrl),
@@ -33,6 +79,7 @@ const test = baseTest.extend({
       report: `/r/${reportToken}`,
       homeChoice: `/a/${client.agent.publicToken}`,
       nothingScheduled: `/a/${(await createAgent()).agent.publicToken}`,
+      ...(await createLongContentPaths(await createAgent())),
     });
   },
 });

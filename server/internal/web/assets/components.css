@@ -273,6 +273,7 @@
   gap: 0 16px;
   justify-content: center;
   width: 100%;
+  text-align: center;
 }
 
 .footer {

@@ -66,7 +66,7 @@
 
 .bars {
   display: grid;
-  grid-template-columns: 1fr 38% minmax(1.5em, auto);
+  grid-template-columns: minmax(32%, max-content) minmax(32%, 1fr) minmax(1.5em, auto);
   align-items: center;
   gap: 12px;
   font-size: 0.9375rem;
@@ -115,9 +115,6 @@
   .report .card {
     padding: 24px;
   }
-  .bars {
-    grid-template-columns: 1fr 50% minmax(1.5em, auto);
-  }
   .report-header {
     gap: 20px;
   }
@@ -126,6 +123,7 @@
   }
   .report .agent-contact {
     justify-content: start;
+    text-align: start;
   }
 }
 

@@ -16,7 +16,7 @@
       <div class="heading outcome">
         <span class="icon-tile">{{renderIcon "time"}}</span>
         <h2 tabindex="-1">This open house has ended</h2>
-        <p>Still interested? Get in touch to arrange a private showing.</p>
+        <p>Sign-in is closed. To leave your details or arrange a private showing, get in touch.</p>
       </div>
       {{else}}
       <div class="heading outcome">
