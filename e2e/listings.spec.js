@@ -1,3 +1,4 @@
+const { dragRowAbove } = require('./support/drag');
 const { clickButton, expect, fillField, test } = require('./support/fixtures');
 const { createPhotoFile, getSlideshowState, pickPhotos } = require('./support/listings');
 
@@ -8,15 +9,6 @@ async function fillNewListing(page) {
   await clickButton(page, 'Add listing');
   await pickPhotos(page, await Promise.all(PHOTO_WIDTHS.map((width) => createPhotoFile(page, width, 400))));
   await fillField(page, 'Address', '215 Alder Street, Austin');
-}
-
-async function dragPhoto(page, fromNumber, toNumber) {
-  const getHandle = (number) => page.getByRole('button', { name: `Reorder photo ${number}` });
-  await getHandle(fromNumber).hover();
-  const target = await getHandle(toNumber).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 60 });
-  await page.mouse.up();
 }
 
 const readImageWidth = (scope) =>
@@ -46,7 +38,7 @@ test('a photo that is dragged to the top and starred becomes the first photo and
   await expect(page.getByText('Add your first listing')).toBeVisible();
   await fillNewListing(page);
 
-  await dragPhoto(page, 3, 1);
+  await dragRowAbove(page, 'photo 3', 'photo 1');
   await clickButton(page, 'Make photo 1 the cover');
   await clickButton(page, 'Save');
 
@@ -92,7 +84,7 @@ test('photos added offline survive a restart and upload later in the chosen orde
   await expect(page.getByText('Add your first listing')).toBeVisible();
   const reconnectServer = await disconnectServer(page, stack);
   await fillNewListing(page);
-  await dragPhoto(page, 3, 1);
+  await dragRowAbove(page, 'photo 3', 'photo 1');
   await expect(page.getByRole('button', { name: 'Cover: photo 2' })).toBeVisible();
   await clickButton(page, 'Make photo 3 the cover');
   await clickButton(page, 'Save');

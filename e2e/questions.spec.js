@@ -1,19 +1,10 @@
+const { dragRowAbove } = require('./support/drag');
 const { clickRow, fillNewQuestion, openSetting } = require('./support/editors');
 const { clickButton, expect, test } = require('./support/fixtures');
 
 const AGENT_LABEL = 'Are you working with an agent?';
 const TIME_FRAME_LABEL = 'When do you hope to buy?';
 const MORTGAGE_LABEL = 'Are you pre-approved for a mortgage?';
-
-const getHandle = (page, label) => page.getByRole('button', { name: `Reorder ${label}` });
-
-async function dragAbove(page, label, targetLabel) {
-  await getHandle(page, label).hover();
-  const target = await getHandle(page, targetLabel).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 60 });
-  await page.mouse.up();
-}
 
 async function openDemoSet(openApp, client) {
   const page = await openApp(client);
@@ -31,7 +22,7 @@ test('shows a dragged order on the visitor form', async ({ demo, openApp, page: 
   const expectedLabels = [MORTGAGE_LABEL, AGENT_LABEL, TIME_FRAME_LABEL];
   const page = await openDemoSet(openApp, demo.client);
 
-  await dragAbove(page, MORTGAGE_LABEL, AGENT_LABEL);
+  await dragRowAbove(page, MORTGAGE_LABEL, AGENT_LABEL);
   await expect(page.getByRole('button', { name: /^Reorder/ }).first()).toHaveAccessibleName(
     `Reorder ${MORTGAGE_LABEL}`,
   );

@@ -57,8 +57,8 @@ test('a lead with a follow-up, and its editor', async ({ demo, openApp }) => {
   await fillField(page, 'Email', 'hannah@example.org');
   await captureScreen(page, 'lead-editor');
   await clickButton(page, 'Save changes');
-  await page.getByText('Stop follow-up').scrollIntoViewIfNeeded();
-  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await page.getByText('Changes saved').waitFor({ state: 'hidden' });
+  await page.getByText('Not sent yet').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'lead-corrected-address');
 
   await clickButton(page, 'Back');
@@ -96,6 +96,8 @@ test('empty, locked and offline leads with long text', async ({ createAgent, ope
   await page.getByRole('radio', { name: '3 stars' }).click();
   await expect(page.getByText(/^Saved on this device/)).toBeVisible();
   await captureScreen(page, 'lead-detail-offline', { sizes: ['small'] });
+  await clickButton(page, 'Move to another open house');
+  await captureSheet(page, 'Move to another open house', 'lead-move-no-options');
   await clickButton(page, 'Back');
   await captureScreen(page, 'leads-locked', { sizes: ['small'] });
   await clickButton(page, 'Export');

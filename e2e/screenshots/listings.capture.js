@@ -19,10 +19,18 @@ test('listings of the demo account', async ({ demo, openApp }) => {
   await captureScreen(page, 'listing-detail', { sizes: MAIN_SIZES });
   await page.getByRole('button', { name: 'Delete listing' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'listing-detail-end');
+  await clickButton(page, 'Delete listing');
+  await page.getByRole('alertdialog').waitFor();
+  await captureScreen(page, 'listing-delete-dialog');
+  await clickButton(page, 'Cancel');
   await clickButton(page, 'Edit');
   await page.getByRole('button', { name: 'Reorder photo 2' }).waitFor();
   await captureScreen(page, 'listing-editor', { sizes: MAIN_SIZES });
+  await clickButton(page, 'Remove photo 2');
   await clickButton(page, 'Close');
+  await page.getByRole('alertdialog').waitFor();
+  await captureScreen(page, 'listing-discard-dialog');
+  await clickButton(page, 'Discard');
 
   await clickButton(page, 'Status: Active');
   const soldOption = page.getByRole('dialog').getByRole('radio', { name: 'Sold' });
@@ -36,7 +44,7 @@ test('listings of the demo account', async ({ demo, openApp }) => {
 test('a first listing, added offline', async ({ createAgent, openApp, stack }) => {
   const page = await openApp(await createAgent());
   await page.getByText('Add your first listing').waitFor();
-  await captureScreen(page, 'listings-empty');
+  await captureScreen(page, 'listings-empty', { sizes: ['small'] });
   await clickButton(page, 'Add listing');
   await fillField(page, 'Price', '729.000');
   await clickButton(page, 'Save');

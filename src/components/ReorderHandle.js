@@ -5,12 +5,6 @@ import { MIN_TARGET_SIZE } from '../constants/theme';
 import common from '../styles/common';
 import Icon from './ui/Icon';
 
-/**
- * The `activationDistance` of a draggable list. It must not be below a phone's scroll threshold, or the list does
- * not scroll, and must be below the browser's 15, or the scroll view takes the drag.
- */
-export const DRAG_ACTIVATION_DISTANCE = 10;
-
 /** Starts the drag of a list row, and offers screen readers the moves that have a handler. */
 export default function ReorderHandle({ label, onDrag, onMoveUp, onMoveDown }) {
   const actions = [

@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import useDiscardPrompt from './useDiscardPrompt';
+import useExclusiveAction from './useExclusiveAction';
 import useFeedback from './useFeedback';
 import { useCollection, useRecord } from './useRecords';
 import { useClock } from './useRuntime';
@@ -31,7 +32,8 @@ export default function useRecordEditor({ collection, idField, putType, deleteTy
   const [draft, setDraft] = useState(initialDraft);
   const [errors, setErrors] = useState({});
   const [isLeaving, setIsLeaving] = useState(false);
-  const isWriting = useRef(false);
+  const [newRecordId] = useState(generateId);
+  const [, runAction] = useExclusiveAction();
   const allowLeave = useDiscardPrompt(JSON.stringify(draft) !== JSON.stringify(initialDraft));
 
   /** Also clears the errors of the changed fields. */
@@ -40,12 +42,9 @@ export default function useRecordEditor({ collection, idField, putType, deleteTy
     setErrors((current) => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in changes))));
   }
 
-  async function writeOnce(mutation, successMessage) {
-    if (isWriting.current) return false;
-    isWriting.current = true;
+  async function writeRecord(mutation, successMessage) {
     setIsLeaving(true);
     const isStored = await write(mutation);
-    isWriting.current = isStored;
     setIsLeaving(isStored);
     if (isStored) {
       showToast(successMessage);
@@ -55,8 +54,8 @@ export default function useRecordEditor({ collection, idField, putType, deleteTy
   }
 
   async function saveRecord(body, successMessage) {
-    const savedId = record?.id ?? generateId();
-    if (!(await writeOnce({ type: putType, recordId: savedId, body }, successMessage))) return;
+    const savedId = record?.id ?? newRecordId;
+    if (!(await writeRecord({ type: putType, recordId: savedId, body }, successMessage))) return;
     if (returnTo) navigation.popTo(returnTo, { [idField]: savedId }, { merge: true });
     else navigation.goBack();
   }
@@ -71,7 +70,7 @@ export default function useRecordEditor({ collection, idField, putType, deleteTy
     const message = `${usage}\n\n${retentionMessage}`;
     if (!(await confirm({ title, message, icon: 'trash-outline', confirmLabel: 'Delete', isDestructive: true })))
       return;
-    if (await writeOnce({ type: deleteType, recordId }, successMessage)) navigation.goBack();
+    if (await writeRecord({ type: deleteType, recordId }, successMessage)) navigation.goBack();
   }
 
   return {
@@ -82,7 +81,7 @@ export default function useRecordEditor({ collection, idField, putType, deleteTy
     errors,
     changeDraft,
     setErrors,
-    saveRecord,
-    deleteRecord,
+    saveRecord: (body, successMessage) => runAction('save', () => saveRecord(body, successMessage)),
+    deleteRecord: (dialogText) => runAction('delete', () => deleteRecord(dialogText)),
   };
 }

@@ -23,13 +23,16 @@ export function describeQuestionType({ type, options }) {
   return hasOptions ? `${label} · ${formatCount(options.length, 'option')}` : label;
 }
 
+/** An empty option is an error only while too few others are filled. */
 function checkOptions(options) {
   const keys = options.map(getOptionKey);
-  return options.map(
-    (option, index) =>
-      checkText(option, { maxLength: MAX_LABEL_LENGTH, requiredMessage: 'This option is empty.' }) ??
-      (keys.indexOf(keys[index]) < index ? `This is the same as option ${keys.indexOf(keys[index]) + 1}.` : undefined),
-  );
+  const hasEnoughOptions = options.filter(Boolean).length >= MIN_OPTION_COUNT;
+  return options.map((option, index) => {
+    if (option === '') return hasEnoughOptions ? undefined : 'This option is empty.';
+    const firstIndex = keys.indexOf(keys[index]);
+    if (firstIndex < index) return `This is the same as option ${firstIndex + 1}.`;
+    return checkText(option, { maxLength: MAX_LABEL_LENGTH });
+  });
 }
 
 /**
@@ -47,7 +50,8 @@ export function validateQuestion({ semanticType, ...draft }, otherQuestions) {
     options: checkOptions(options),
   };
   if (errors.label || errors.options.some(Boolean)) return { errors };
-  return { values: { ...draft, label, options, ...(draft.type === 'yes_no' && semanticType && { semanticType }) } };
+  const values = { ...draft, label, options: options.filter(Boolean) };
+  return { values: draft.type === 'yes_no' && semanticType ? { ...values, semanticType } : values };
 }
 
 /** Returns `{ values }`, the body of a putQuestionSet mutation, or `{ errors }`, a message by field. */
@@ -75,12 +79,6 @@ export function upsertQuestion(questions, question) {
   return questions.some(({ id }) => id === question.id)
     ? questions.map((candidate) => (candidate.id === question.id ? question : candidate))
     : [...questions, question];
-}
-
-export function moveQuestion(questions, fromIndex, toIndex) {
-  const movedQuestions = [...questions];
-  movedQuestions.splice(toIndex, 0, ...movedQuestions.splice(fromIndex, 1));
-  return movedQuestions;
 }
 
 /** `visitors` is a Map by id. */

@@ -1,4 +1,4 @@
-import { hasAnswers, moveQuestion, selectMissingQuestions, validateQuestion, validateQuestionSet } from './questionSet';
+import { hasAnswers, selectMissingQuestions, validateQuestion, validateQuestionSet } from './questionSet';
 import { buildQuestion } from '../../test/records';
 
 const buildChoice = (options) => buildQuestion({ type: 'single', label: 'When?', options });
@@ -7,6 +7,10 @@ describe('validateQuestion', () => {
   test('cleans the label and the options', () => {
     const { values } = validateQuestion({ ...buildChoice([' Now ', 'Later\u200b']), label: ' When?\n' }, []);
     expect(values).toMatchObject({ label: 'When?', options: ['Now', 'Later'] });
+  });
+
+  test('drops an empty option when two others are filled', () => {
+    expect(validateQuestion(buildChoice(['Now', ' ', 'Later']), []).values.options).toEqual(['Now', 'Later']);
   });
 
   test('drops the options and the semantic type of a text question', () => {
@@ -57,10 +61,6 @@ describe('selectMissingQuestions', () => {
     const questions = Array.from({ length: 29 }, (_, index) => buildQuestion({ label: `Question ${index}` }));
     expect(selectMissingQuestions(questions, suggestions)).toEqual([agentQuestion]);
   });
-});
-
-test('moves a question to another index', () => {
-  expect(moveQuestion(['a', 'b', 'c'], 2, 1)).toEqual(['a', 'c', 'b']);
 });
 
 test('counts "No" as an answer, and tolerates a locked visitor', () => {

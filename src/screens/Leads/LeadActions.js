@@ -31,7 +31,7 @@ export default function LeadActions({ visitor, hasOpenHouse, onMove, saveNotes }
   async function deleteVisitor() {
     const isConfirmed = await confirm({
       title: `Delete ${getFullName(visitor)}?`,
-      message: 'This sign-in goes, with its answers, notes and email history. This can’t be undone.',
+      message: 'This deletes their sign-in, answers, notes and email history. It can’t be undone.',
       icon: 'trash-outline',
       confirmLabel: 'Delete',
       isDestructive: true,

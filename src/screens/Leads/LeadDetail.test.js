@@ -227,6 +227,15 @@ test('moves a visitor whose open house is missing', async () => {
   await waitFor(() => expect(listPatches(app)).toEqual([{ openHouseId: otherOpenHouse.id }]));
 });
 
+test('offers a new open house when there is none to move to', async () => {
+  const { user } = await renderDetail({ records: { openHouses: [openHouse] } });
+
+  await user.press(await findButton('Move to another open house'));
+  await user.press(await findButton('New open house'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('OpenHouseEditor'));
+});
+
 test('deletes the visitor after a confirmation', async () => {
   const { listMutations, user } = await renderDetail();
 

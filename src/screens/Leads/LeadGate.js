@@ -6,6 +6,7 @@ import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import Screen from '../../components/ui/Screen';
+import ScreenScrollView from '../../components/ui/ScreenScrollView';
 import Skeleton from '../../components/ui/Skeleton';
 import { FREE_VISITOR_LIMIT } from '../../constants/limits';
 import { useCollection } from '../../hooks/useRecords';
@@ -32,16 +33,18 @@ export default function LeadGate({ visitorId, isLoading = false, children }) {
   return (
     <Screen>
       <Header title={visitor.firstName} />
-      <EmptyState
-        icon="lock-closed-outline"
-        title="Saved, and locked"
-        message={`The free plan shows ${FREE_VISITOR_LIMIT} visitors for each open house. Premium unlocks the rest.`}
-      >
-        <Button
-          label="Unlock with Premium"
-          onPress={() => navigation.navigate('Paywall', { reason: 'lockedVisitors' })}
-        />
-      </EmptyState>
+      <ScreenScrollView>
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Saved, and locked"
+          message={`The free plan shows ${FREE_VISITOR_LIMIT} visitors for each open house. Premium unlocks the rest.`}
+        >
+          <Button
+            label="Unlock with Premium"
+            onPress={() => navigation.navigate('Paywall', { reason: 'lockedVisitors' })}
+          />
+        </EmptyState>
+      </ScreenScrollView>
     </Screen>
   );
 }

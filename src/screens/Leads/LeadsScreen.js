@@ -44,21 +44,23 @@ export default function LeadsScreen({ navigation }) {
       <Screen>
         <Header variant="tab" title="Leads" />
         <FirstSyncState isLoading={!rows}>
-          <EmptyState
-            icon="people-outline"
-            title="No leads yet"
-            message="Everyone who signs in at your open houses shows up here."
-          >
-            {openHouses.size > 0 ? (
-              <Button label="Add a visitor" icon="person-add-outline" onPress={addVisitor} />
-            ) : (
-              <Button
-                label="Plan an open house"
-                icon="calendar-outline"
-                onPress={() => navigation.navigate('OpenHouses')}
-              />
-            )}
-          </EmptyState>
+          <ScreenScrollView>
+            <EmptyState
+              icon="people-outline"
+              title="No leads yet"
+              message="Everyone who signs in at your open houses shows up here."
+            >
+              {openHouses.size > 0 ? (
+                <Button label="Add a visitor" icon="person-add-outline" onPress={addVisitor} />
+              ) : (
+                <Button
+                  label="Plan an open house"
+                  icon="calendar-outline"
+                  onPress={() => navigation.navigate('OpenHouses')}
+                />
+              )}
+            </EmptyState>
+          </ScreenScrollView>
         </FirstSyncState>
       </Screen>
     );

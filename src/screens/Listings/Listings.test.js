@@ -183,6 +183,17 @@ describe('detail', () => {
     ]);
   });
 
+  test('asks once when "Delete listing" is tapped twice', async () => {
+    const { user } = await renderListing('ListingDetail');
+    const deleteButton = await findButton('Delete listing');
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+
+    await user.press((await findDialog()).getByRole('button', { name: 'Cancel' }));
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  });
+
   test('deletes the listing with the number of its leads', async () => {
     const listing = buildListing();
     const openHouse = buildOpenHouse(listing);

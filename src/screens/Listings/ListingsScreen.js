@@ -10,6 +10,7 @@ import ChipRow from '../../components/ui/ChipRow';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import Screen from '../../components/ui/Screen';
+import ScreenScrollView from '../../components/ui/ScreenScrollView';
 import { SPACING, TABLET_MIN_WIDTH } from '../../constants/theme';
 import useNow from '../../hooks/useNow';
 import usePhotoCache from '../../hooks/usePhotoCache';
@@ -63,13 +64,15 @@ export default function ListingsScreen({ navigation }) {
       <Screen>
         <Header variant="tab" title="Listings" />
         <FirstSyncState hasPhoto>
-          <EmptyState
-            icon="home-outline"
-            title="Add your first listing"
-            message="An address and one photo are all you need to host an open house."
-          >
-            <Button label="Add listing" icon="add" onPress={addListing} />
-          </EmptyState>
+          <ScreenScrollView>
+            <EmptyState
+              icon="home-outline"
+              title="Add your first listing"
+              message="An address and one photo are all you need to host an open house."
+            >
+              <Button label="Add listing" icon="add" onPress={addListing} />
+            </EmptyState>
+          </ScreenScrollView>
         </FirstSyncState>
       </Screen>
     );
@@ -98,13 +101,15 @@ export default function ListingsScreen({ navigation }) {
         ))}
       </ChipRow>
       {rows.length === 0 ? (
-        <EmptyState
-          icon={getListingStatus(statusFilter).icon}
-          title={`No ${getListingStatus(statusFilter).label.toLowerCase()} listings`}
-          message="Open a listing to change its status."
-        >
-          <Button label="Show all listings" variant="tinted" onPress={() => setStatusFilter(undefined)} />
-        </EmptyState>
+        <ScreenScrollView>
+          <EmptyState
+            icon={getListingStatus(statusFilter).icon}
+            title={`No listings are ${getListingStatus(statusFilter).label.toLowerCase()}`}
+            message="Open a listing to change its status."
+          >
+            <Button label="Show all listings" variant="tinted" onPress={() => setStatusFilter(undefined)} />
+          </EmptyState>
+        </ScreenScrollView>
       ) : (
         <FlatList
           ref={listRef}

@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import QuestionRow from './QuestionRow';
 import QuestionSetActions from './QuestionSetActions';
 import QuestionSheet from './QuestionSheet';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
-import { DRAG_ACTIVATION_DISTANCE } from '../../components/ReorderHandle';
+import ReorderableList from '../../components/ReorderableList';
 import ActionSheet from '../../components/ui/ActionSheet';
 import AppText from '../../components/ui/AppText';
 import Banner from '../../components/ui/Banner';
@@ -20,10 +19,10 @@ import TextField from '../../components/ui/TextField';
 import { MAX_QUESTION_COUNT } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import useRecordEditor from '../../hooks/useRecordEditor';
+import { moveItem } from '../../lib/arrays';
 import { generateId } from '../../lib/ids';
-import { moveQuestion, upsertQuestion, validateQuestionSet } from '../../lib/questionSet';
+import { upsertQuestion, validateQuestionSet } from '../../lib/questionSet';
 import common from '../../styles/common';
-import useListPadding from '../../styles/useListPadding';
 
 const EDITOR_OPTIONS = {
   collection: 'questionSets',
@@ -45,8 +44,7 @@ export default function QuestionSetEditorScreen() {
   const editor = useRecordEditor(EDITOR_OPTIONS);
   const { draft, errors, changeDraft, initialRecord } = editor;
   const { questions } = draft;
-  const listPadding = useListPadding();
-  const list = useRef(null);
+  const listRef = useRef(null);
   // A sheet keeps its content while it slides out. `key` resets its form at each opening.
   const [sheet, setSheet] = useState({ key: 0 });
 
@@ -56,12 +54,14 @@ export default function QuestionSetEditorScreen() {
   }
   const closeSheet = () => setSheet((current) => ({ ...current, name: undefined }));
 
+  const moveQuestion = (fromIndex, toIndex) => changeDraft({ questions: moveItem(questions, fromIndex, toIndex) });
+
   /** Returns the handler that moves `question` by `offset`, or undefined when that would leave the list. */
   function getMoveHandler(question, offset) {
     const index = questions.indexOf(question);
     if (!questions[index + offset]) return undefined;
     return () => {
-      changeDraft({ questions: moveQuestion(questions, index, index + offset) });
+      moveQuestion(index, index + offset);
       AccessibilityInfo.announceForAccessibility(`Moved to position ${index + offset + 1} of ${questions.length}`);
     };
   }
@@ -86,7 +86,7 @@ export default function QuestionSetEditorScreen() {
     const result = validateQuestionSet(draft);
     if (result.values) return editor.saveRecord(result.values, 'Question set saved');
     editor.setErrors(result.errors);
-    return list.current.scrollToOffset({ offset: 0 });
+    return listRef.current.scrollToOffset({ offset: 0 });
   }
 
   if (editor.isMissing) return <MissingRecordScreen noun="question set" />;
@@ -129,10 +129,9 @@ export default function QuestionSetEditorScreen() {
       >
         <Button label="Save" variant="tinted" onPress={saveQuestionSet} />
       </Header>
-      <DraggableFlatList
-        ref={list}
+      <ReorderableList
+        ref={listRef}
         data={questions}
-        keyExtractor={(question) => question.id}
         renderItem={({ item, drag, isActive }) => (
           <QuestionRow
             question={item}
@@ -144,14 +143,9 @@ export default function QuestionSetEditorScreen() {
             onOpenMenu={() => openSheet('menu', item)}
           />
         )}
-        onDragEnd={({ data }) => changeDraft({ questions: data })}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        onMove={moveQuestion}
         initialNumToRender={MAX_QUESTION_COUNT}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        containerStyle={common.fill}
-        style={common.fill}
-        contentContainerStyle={listPadding}
         ListHeaderComponent={header}
         ListFooterComponent={
           <QuestionSetActions

@@ -62,18 +62,28 @@ test('stores a new set with a required choice question once after a double tap',
   expect(listMutations()).toMatchObject([{ body: { name: 'Investors', questions: [expectedQuestion] } }]);
 });
 
-test('reports duplicate and empty options', async () => {
+test('reports a duplicate option', async () => {
   await renderEditor();
   await pressButton('Add a question');
   await fillField('Question', 'What matters?');
   fireEvent.press(screen.getByRole('radio', { name: 'Multiple choice' }));
   await fillField('Option 1', 'Yard');
   await fillField('Option 2', 'yard ');
-  await pressButton('Add an option');
 
   await pressButton('Add to set');
 
   expect(screen.getByText('This is the same as option 1.')).toBeOnTheScreen();
+});
+
+test('reports an empty option of a choice that has only one other', async () => {
+  await renderEditor();
+  await pressButton('Add a question');
+  await fillField('Question', 'What matters?');
+  fireEvent.press(screen.getByRole('radio', { name: 'Multiple choice' }));
+  await fillField('Option 1', 'Yard');
+
+  await pressButton('Add to set');
+
   expect(screen.getByText('This option is empty.')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import useDiscardPrompt from '../../hooks/useDiscardPrompt';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -23,7 +24,7 @@ export default function useSellerReport(openHouse) {
   const state = useSyncStatus(({ mutations }) => getReportState(openHouse, mutations));
   const uploadError = useSyncStatus(({ mutations }) => getReportError(openHouse, mutations));
   const [edits, setEdits] = useState({});
-  const isSaving = useRef(false);
+  const [, runAction] = useExclusiveAction();
 
   const storedValues = { comment: openHouse.reportComment ?? '', questionIds: openHouse.reportQuestionIds };
   const values = { ...storedValues, ...edits };
@@ -33,14 +34,13 @@ export default function useSellerReport(openHouse) {
   useDiscardPrompt(hasChanges);
 
   async function saveReport() {
-    if (commentError) showToast('Your comment is too long to save.', 'danger');
-    if (commentError || isSaving.current) return;
-    isSaving.current = true;
-    if (await write({ type: 'putReport', recordId: openHouse.id, body: report })) {
-      setEdits({});
+    if (commentError) {
+      showToast('Your comment is too long to save.', 'danger');
+    } else if (await write({ type: 'putReport', recordId: openHouse.id, body: report })) {
+      // An edit made during the write stays.
+      setEdits((current) => (current === edits ? {} : current));
       if (openHouse.reportToken) showToast('Report saved');
     }
-    isSaving.current = false;
   }
 
   async function revokeLink() {
@@ -55,7 +55,7 @@ export default function useSellerReport(openHouse) {
     commentError,
     hasChanges,
     changeValues: (changes) => setEdits((current) => ({ ...current, ...changes })),
-    saveReport,
-    revokeLink,
+    saveReport: () => runAction('save', saveReport),
+    revokeLink: () => runAction('revoke', revokeLink),
   };
 }

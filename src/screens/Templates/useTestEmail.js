@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAgent } from '../../hooks/useAgent';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import { useApi } from '../../hooks/useRuntime';
 import { describeError } from '../../lib/errorMessages';
@@ -10,23 +11,22 @@ export default function useTestEmail() {
   const api = useApi();
   const { email } = useAgent();
   const { showToast } = useFeedback();
-  const [status, setStatus] = useState({ isSending: false });
-  const isInFlight = useRef(false);
+  const [errorMessage, setErrorMessage] = useState();
+  const [runningAction, runAction] = useExclusiveAction();
 
-  async function sendTestEmail(template) {
-    if (isInFlight.current) return;
-    isInFlight.current = true;
-    setStatus({ isSending: true });
+  async function requestTestEmail(template) {
+    setErrorMessage(undefined);
     try {
       await api.request('POST', '/test-emails', { body: template });
-      setStatus({ isSending: false });
       showToast(`Test sent to ${email}`);
     } catch (error) {
-      setStatus({ isSending: false, errorMessage: `The test wasn’t sent. ${describeError(error)}` });
-    } finally {
-      isInFlight.current = false;
+      setErrorMessage(`The test wasn’t sent. ${describeError(error)}`);
     }
   }
 
-  return { ...status, sendTestEmail };
+  return {
+    isSending: runningAction !== null,
+    errorMessage,
+    sendTestEmail: (template) => runAction('send', () => requestTestEmail(template)),
+  };
 }
