@@ -1,6 +1,6 @@
 const { password: PASSWORD } = require('../../dev/demoLogin');
 const { answerProviderPrompt, clickRow, confirmPassword, openLogin, submitLogin } = require('../support/account');
-const { captureScreen, MAIN_SIZES } = require('../support/capture');
+const { captureScreen, MAIN_SIZES, VIEWPORTS } = require('../support/capture');
 const { clickButton, expect, fillField, generateEmail, openTab, test } = require('../support/fixtures');
 
 const TOUR_STEP_COUNT = 5;
@@ -33,6 +33,10 @@ test('signed-out screens', async ({ openApp }) => {
   await openLogin(page);
   await submitLogin(page, generateEmail(), 'not the password');
   await captureWithText(page, 'don’t match', 'auth-login-refused');
+  await page.context().setOffline(true);
+  await clickButton(page, 'Sign in');
+  await captureWithText(page, 'can’t be reached', 'auth-login-unreachable');
+  await page.context().setOffline(false);
   await clickButton(page, 'Forgot password?');
   await captureWithText(page, 'Reset your password', 'auth-forgot-password');
   await clickButton(page, 'Send reset link');
@@ -49,9 +53,10 @@ test('expired session', async ({ createAgent, openApp }) => {
 
 for (const [name, contextOptions] of Object.entries({
   phone: {},
-  tablet: { viewport: { width: 1180, height: 820 } },
+  small: { viewport: VIEWPORTS.small },
+  tablet: { viewport: VIEWPORTS.tabletLandscape },
 })) {
-  test(`tour on a ${name}`, async ({ createAgent, openApp }) => {
+  test(`tour in the ${name} viewport`, async ({ createAgent, openApp }) => {
     const page = await openApp(await createAgent(), { deviceState: { tour: { isActive: true } }, ...contextOptions });
     let path;
     for (let stepNumber = 1; stepNumber <= TOUR_STEP_COUNT; stepNumber++) {
@@ -72,6 +77,9 @@ test('account screens', async ({ demo, openApp }) => {
   await expect(page.getByText('Google is linked')).toBeVisible();
   await expect(page.getByText('Google is linked')).toBeHidden();
   await captureScreen(page, 'account-login-methods', { sizes: ['small'] });
+  await clickButton(page, 'Unlink Google');
+  await captureWithText(page, 'Unlink Google?', 'account-unlink');
+  await clickButton(page, 'Cancel');
 
   await clickRow(page, 'Change email');
   await captureWithText(page, 'Save email', 'account-change-email');
