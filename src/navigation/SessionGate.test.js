@@ -1,6 +1,7 @@
-import { buildListing, buildOpenHouse, buildVisitor, getTimestamp } from '../../test/records';
+import { buildPut, storeMutations } from '../../test/outbox';
+import { buildListing, buildOpenHouse, buildVisitor } from '../../test/records';
 import { getCurrentRoute, renderApp } from '../../test/renderApp';
-import { DEVICE_STATE_KEY, getOutboxPrefix } from '../sync/storageKeys';
+import { DEVICE_STATE_KEY } from '../sync/storageKeys';
 
 const listing = buildListing();
 const openHouse = buildOpenHouse(listing);
@@ -11,17 +12,7 @@ async function renderKiosk() {
     records: { listings: [listing], openHouses: [openHouse] },
     deviceState: { kiosk: { lock: { openHouseId: openHouse.id, mode: 'form' } } },
   });
-  const { id: recordId, ...body } = buildVisitor(openHouse);
-  const mutation = {
-    id: 'mutation',
-    sequence: 1,
-    type: 'putVisitor',
-    recordId,
-    body,
-    createdAt: getTimestamp(),
-    state: 'pending',
-  };
-  app.services.storage.items.set(getOutboxPrefix(app.agent.id) + mutation.id, JSON.stringify(mutation));
+  storeMutations(app.services.storage, app.agent.id, [buildPut('putVisitor', buildVisitor(openHouse))]);
   return app;
 }
 

@@ -1,3 +1,4 @@
+import { readUnsentData } from '../../sync/photoCache';
 import { dispatchDurably, loadState } from '../persistence';
 import { clearPinHash } from '../pinCache';
 import { LOGGED_IN, LOGGED_OUT, SESSION_EXPIRED, STATE_RESTORED } from '../types/sessionTypes';
@@ -9,6 +10,13 @@ const reportSecureStorageError = (error) => console.warn('Secure storage failed'
 
 const clearSecrets = ({ secureStorage }, tokenStore) =>
   Promise.all([tokenStore.clearTokens(), clearPinHash(secureStorage)]).catch(reportSecureStorageError);
+
+/** Keeps only the photos that a stored outbox or draft refers to, because they exist nowhere else. */
+async function deleteAccountFiles({ fileStore, storage }) {
+  const [photos, unsentData] = await Promise.all([fileStore.listPhotos(), readUnsentData(storage)]);
+  const unusedPhotos = photos.filter(({ id }) => !unsentData.includes(id));
+  await Promise.all([...unusedPhotos.map(({ id }) => fileStore.deletePhoto(id)), fileStore.clearCaches()]);
+}
 
 /** Loads everything that the first frame needs. It uses no network. */
 export const restoreSession =
@@ -48,11 +56,13 @@ export const logOut =
   async (dispatch, _, { services, api, tokenStore, sync }) => {
     const refreshToken = tokenStore.getTokens()?.refreshToken;
     dispatch({ type: LOGGED_OUT });
+    if (refreshToken) {
+      api
+        .requestPublic('POST', '/auth/logout', { body: { refreshToken } })
+        .catch((error) => console.warn('Revoking the session failed; it expires by itself', error.code));
+    }
     await Promise.all([sync.getEngine().eraseReplica(), clearSecrets(services, tokenStore)]);
-    if (!refreshToken) return;
-    api
-      .requestPublic('POST', '/auth/logout', { body: { refreshToken } })
-      .catch((error) => console.warn('Revoking the session failed; it expires by itself', error.code));
+    await deleteAccountFiles(services);
   };
 
 /** Removes every trace of a deleted account from the device. */
@@ -60,11 +70,8 @@ export const eraseAccount =
   () =>
   async (dispatch, _, { services, tokenStore, sync }) => {
     dispatch({ type: LOGGED_OUT });
-    await Promise.all([
-      sync.getEngine().eraseAgentData(),
-      clearSecrets(services, tokenStore),
-      services.fileStore.deleteAllFiles(),
-    ]);
+    await Promise.all([sync.getEngine().eraseAgentData(), clearSecrets(services, tokenStore)]);
+    await deleteAccountFiles(services);
   };
 
 export const expireSession =

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPut, storeMutations } from '../../../test/outbox';
 import { buildAgent, buildListing, buildOpenHouse, buildVisitor, getTimestamp } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { buildErrorResponse } from '../../../test/server.fake';
-import { generateId } from '../../lib/ids';
 import { computeCodeChallenge } from '../../lib/pkce';
-import { createOutbox } from '../../sync/outbox';
 import { DEVICE_STATE_KEY } from '../../sync/storageKeys';
 
 const PASSWORD = 'Tr4ck-Leads!';
@@ -118,19 +117,11 @@ describe('login', () => {
   test('says how many visitors wait on the device of an expired session', async () => {
     const { agent, services, restartApp } = await renderApp();
     const openHouse = buildOpenHouse(buildListing());
-    const outbox = createOutbox({
-      agentId: agent.id,
-      storage: services.storage,
-      clock: { getTimestamp },
-      generateId,
-      onChange: jest.fn(),
-    });
-    await outbox.enqueueMutations(
-      [buildVisitor(openHouse), buildVisitor(openHouse)].map(({ id, ...body }) => ({
-        type: 'putVisitor',
-        recordId: id,
-        body,
-      })),
+    const visitors = [buildVisitor(openHouse), buildVisitor(openHouse)];
+    storeMutations(
+      services.storage,
+      agent.id,
+      visitors.map((visitor) => buildPut('putVisitor', visitor)),
     );
     services.secureStorage.items.clear();
 
