@@ -36,7 +36,6 @@ export function createFakeFileStore(server) {
     },
     writeExport: jest.fn(async (fileName) => `file:///exports/${fileName}`),
     clearCaches: jest.fn(async () => {}),
-    deleteAllFiles: jest.fn(async () => storedTimes.clear()),
   };
 }
 

@@ -85,6 +85,5 @@ export function createFakeFileStore() {
     },
     writeExport: async (fileName, text) => `${URL.createObjectURL(new Blob([text], { type: 'text/csv' }))}#${fileName}`,
     clearCaches: async () => {},
-    deleteAllFiles: () => Promise.all([...urisById.keys()].map(deletePhoto)),
   };
 }

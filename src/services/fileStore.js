@@ -121,9 +121,4 @@ export default {
     deleteIfExists(getExportDirectory());
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
-
-  async deleteAllFiles() {
-    [getPhotoDirectory(), getExportDirectory()].forEach(deleteIfExists);
-    notifyListeners();
-  },
 };
