@@ -1,5 +1,6 @@
 const path = require('node:path');
 
+const { HOUR_MS } = require('../../dev/stack/agentClient');
 const { ROOT_DIRECTORY } = require('../../dev/stack/settings');
 const { captureScreen, MAIN_SIZES } = require('../support/capture');
 const { clickButton, expect, openTab, test } = require('../support/fixtures');
@@ -69,6 +70,10 @@ test('open houses of a busy agent', async ({ demo, openApp }) => {
   await captureSheet(page, 'open-house-editor-listings');
   await page.getByRole('button', { name: /^Date:/ }).click();
   await captureSheet(page, 'open-house-editor-date');
+  await page.getByRole('button', { name: /^Questions:/ }).click();
+  await captureSheet(page, 'open-house-editor-questions');
+  await page.getByRole('button', { name: /^Template:/ }).click();
+  await captureSheet(page, 'open-house-editor-templates');
   await clickButton(page, 'Create open house');
   await captureScreen(page, 'open-house-editor', { sizes: MAIN_SIZES });
   await scrollToText(page, 'Skip visitors who have an agent');
@@ -83,6 +88,8 @@ test('open houses of a new agent', async ({ createAgent, openApp }) => {
   await captureScreen(page, 'open-houses-no-listing');
 
   const listing = await client.createListing({ address: LONG_ADDRESS, photos: ['townhouse-exterior'] });
+  await expect(page.getByText('Plan your first open house')).toBeVisible();
+  await captureScreen(page, 'open-houses-empty');
   await clickButton(page, 'Create an open house');
   await scrollToText(page, 'Use the suggested template');
   await captureScreen(page, 'open-house-editor-suggestions');
@@ -103,6 +110,17 @@ test('open houses of a new agent', async ({ createAgent, openApp }) => {
   await clickButton(page, 'Back');
   await clickButton(page, 'New open house');
   await captureScreen(page, 'open-house-editor-limit');
+});
+
+test('an open house past its end time', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const schedule = { startsAt: new Date(Date.now() - 3 * HOUR_MS), endsAt: new Date(Date.now() - HOUR_MS) };
+  await client.createOpenHouse(await client.createListing(), schedule);
+  const page = await openApp(client);
+  await openTab(page, 'Open Houses');
+  await openCard(page, /, live$/);
+  await expect(page.getByRole('button', { name: 'End now' })).toBeVisible();
+  await captureScreen(page, 'open-house-end-reminder');
 });
 
 test('follow-ups that wait for their delay', async ({ createAgent, openApp }) => {

@@ -1,7 +1,7 @@
 import QRCode from 'qrcode';
-import { useRef } from 'react';
 
 import { useAgent } from './useAgent';
+import useExclusiveAction from './useExclusiveAction';
 import useFeedback from './useFeedback';
 import { useServices, useSyncEngine } from './useRuntime';
 import { arrangePhotos } from '../lib/listing';
@@ -13,7 +13,7 @@ export default function usePrintSign() {
   const engine = useSyncEngine();
   const agent = useAgent();
   const { showToast } = useFeedback();
-  const isPrinting = useRef(false);
+  const [, runAction] = useExclusiveAction();
 
   /** The print renderer cannot read the app's files, so a photo on the device goes in as a data URI. */
   async function loadCoverUri(listing) {
@@ -25,9 +25,7 @@ export default function usePrintSign() {
     return engine.getStatus().isOnline ? url : print.readCachedImage(url.replace('large.jpg', 'medium.jpg'));
   }
 
-  return async function printSign({ url, listing }) {
-    if (isPrinting.current) return;
-    isPrinting.current = true;
+  async function printSign({ url, listing }) {
     try {
       const qrCodeSvg = await QRCode.toString(url, { type: 'svg', margin: 0, errorCorrectionLevel: 'Q' });
       const photoUri = listing && (await loadCoverUri(listing));
@@ -35,8 +33,8 @@ export default function usePrintSign() {
     } catch (error) {
       console.warn('Printing the sign failed', error);
       showToast('The sign couldn’t be printed. Please try again.', 'danger');
-    } finally {
-      isPrinting.current = false;
     }
-  };
+  }
+
+  return (sign) => runAction('print', () => printSign(sign));
 }

@@ -1,9 +1,10 @@
 import { getHasBuyerAgent } from './answers';
+import { findExclusionReason } from './followUpEligibility';
 import { getEndTime, getOpenHouseStatus } from './openHouse';
 import { formatCount } from './text';
 import { formatMoment, HOUR_MS } from './time';
 
-// These rules mirror FollowUpRules in server/internal/model, so that they also hold offline and before the end.
+// The server holds a message that is overdue by more than this.
 const MAX_OVERDUE_MS = 72 * HOUR_MS;
 
 /** The server forgets a request when an edit makes the open house live again. */
@@ -13,14 +14,16 @@ function getDueTime(openHouse, isEnded) {
     : getEndTime(openHouse) + openHouse.sendDelayHours * HOUR_MS;
 }
 
+/** The server stores the plan at the end, or at a request to send. Until it has, the current plan decides. */
+function isFollowUpEnabled(openHouse, isEnded, isPremium) {
+  return isEnded && (openHouse.endedAt || openHouse.followUpRequestedAt) ? openHouse.isFollowUpEnabled : isPremium;
+}
+
 function listEligibleAddresses({ openHouse, visitors, suppressedAddresses, questions }) {
   const isEligible = (visitor) =>
-    visitor.email &&
-    visitor.consent &&
-    !visitor.isFollowUpSkipped &&
     !visitor.isLocked &&
     !suppressedAddresses.has(visitor.email) &&
-    !(openHouse.skipsRepresentedVisitors && getHasBuyerAgent(visitor, questions) === true);
+    !findExclusionReason(visitor, openHouse, getHasBuyerAgent(visitor, questions));
   return [...new Set(visitors.filter(isEligible).map((visitor) => visitor.email))];
 }
 
@@ -34,9 +37,10 @@ export function summarizeFollowUps(input) {
   const { openHouse, messages, hasTemplate, isPremium, now } = input;
   const isEnded = getOpenHouseStatus(openHouse, now) === 'ended';
   const dueTime = getDueTime(openHouse, isEnded);
-  // The server stores the plan at the end; until it has, the current plan decides.
-  const isEnabled =
-    isEnded && (openHouse.endedAt || openHouse.followUpRequestedAt) ? openHouse.isFollowUpEnabled : isPremium;
+  // `now` can precede an end or a request that was written a moment ago.
+  const isImmediate = isEnded && (Boolean(openHouse.followUpRequestedAt) || openHouse.sendDelayHours === 0);
+  const isDue = isImmediate || dueTime <= now;
+  const isEnabled = isFollowUpEnabled(openHouse, isEnded, isPremium);
   const isRequestPending = openHouse.syncState === 'pending' && Boolean(openHouse.followUpRequestedAt);
 
   const messagesByAddress = new Map(messages.map((message) => [message.recipient, message]));
@@ -63,13 +67,13 @@ export function summarizeFollowUps(input) {
     if (counts.unsentCount === 0) return 'noRecipients';
     if (!isEnabled) return 'notRequested';
     if (counts.heldCount === counts.unsentCount) return 'held';
-    return dueTime <= now ? 'sending' : 'scheduled';
+    return isDue ? 'sending' : 'scheduled';
   }
 
   const state = getState();
   const requestableCount = counts.failedCount + (state === 'sending' ? counts.heldCount : counts.unsentCount);
   const canSendNow = isEnded && isPremium && hasTemplate && requestableCount > 0;
-  return { ...counts, state, isEnded, dueTime, canSendNow };
+  return { ...counts, state, isEnded, dueTime, isDue, canSendNow };
 }
 
 /** Returns the `title` and `message` that explain a result of summarizeFollowUps. */
@@ -126,7 +130,7 @@ export function describeEmailsAtEnd(summary, timeZone, now) {
 export function describePlannedFollowUps(openHouse, now) {
   if (openHouse.isFollowUpCancelled) return 'You cancelled the follow-ups for this open house.';
   const isEnded = getOpenHouseStatus(openHouse, now) === 'ended';
-  if (isEnded && openHouse.endedAt && !openHouse.isFollowUpEnabled) return 'Follow-ups wait until you send them.';
+  if (!isFollowUpEnabled(openHouse, isEnded, true)) return 'Follow-ups wait until you send them.';
   const dueTime = getDueTime(openHouse, isEnded);
   if (now - dueTime > MAX_OVERDUE_MS) return 'Any unsent follow-ups wait until you send them.';
   if (dueTime <= now) return 'Any unsent follow-ups go out as soon as you save.';

@@ -32,6 +32,13 @@ const summarize = (overrides) =>
   });
 
 test.each([
+  ['an end without a delay', { ...ended, sendDelayHours: 0 }],
+  ['a request to send', { ...ended, sendDelayHours: 24, followUpRequestedAt: getTimestamp() }],
+])('is sending after %s that is newer than `now`', (_name, openHouse) => {
+  expect(summarize({ openHouse, now: TEST_TIME - 10_000 }).state).toBe('sending');
+});
+
+test.each([
   ['a repeated address', { email: maya.email }, {}],
   ['no email', { email: undefined }, {}],
   ['no consent', { consent: false }, {}],

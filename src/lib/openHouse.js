@@ -26,9 +26,13 @@ export function canReopen(openHouse, now) {
   return Boolean(openHouse.manuallyEndedAt) && now < getAutomaticEndTime(openHouse);
 }
 
+export function compareLatestStartFirst(first, second) {
+  return Date.parse(second.startsAt) - Date.parse(first.startsAt);
+}
+
 /** Splits `openHouses` by status. Scheduled ones are soonest first, and the others latest first. */
 export function groupByStatus(openHouses, now) {
-  const latestFirst = [...openHouses].sort((first, second) => Date.parse(second.startsAt) - Date.parse(first.startsAt));
+  const latestFirst = [...openHouses].sort(compareLatestStartFirst);
   const groups = groupBy(latestFirst, (openHouse) => getOpenHouseStatus(openHouse, now));
   return {
     live: groups.get('live') ?? [],

@@ -1,3 +1,4 @@
+import { getAutomaticEndTime } from './openHouse';
 import { getDefaultSchedule, getNextWeeklySchedule, readSchedule } from './schedule';
 import { checkText, cleanMultiline } from './text';
 import { compareNewestFirst } from './time';
@@ -45,6 +46,20 @@ export function buildNewDraft({ listings, openHouses, questionSets, emailTemplat
     notice: '',
     skipsRepresentedVisitors: Boolean(previous.skipsRepresentedVisitors),
   };
+}
+
+/** Warns when the times of the edited `openHouse` do not give the status that they suggest. `stored` can be undefined. */
+export function getScheduleWarning(openHouse, stored, now) {
+  const isOver = (record) => getAutomaticEndTime(record) <= now;
+  if (isOver(openHouse) && !(stored && isOver(stored)))
+    return 'This time has passed, so the open house will be saved as ended.';
+  const startTime = Date.parse(openHouse.startsAt);
+  const isPostponed = stored && startTime > now && startTime > Date.parse(stored.startsAt);
+  if (isPostponed && stored.manuallyEndedAt)
+    return 'You ended this open house, so it stays ended. To hold another, duplicate it instead.';
+  if (isPostponed && stored.startedAt)
+    return 'Its kiosk has been started, so it will be live from now on. To hold another, duplicate it instead.';
+  return undefined;
 }
 
 /** Returns undefined unless `text` is a whole number of hours within the limit. */

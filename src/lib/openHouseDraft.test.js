@@ -1,4 +1,11 @@
-import { buildEditDraft, buildNewDraft, parseSendDelay, SUGGESTED_ID, validateDraft } from './openHouseDraft';
+import {
+  buildEditDraft,
+  buildNewDraft,
+  getScheduleWarning,
+  parseSendDelay,
+  SUGGESTED_ID,
+  validateDraft,
+} from './openHouseDraft';
 import { buildListing, buildOpenHouse, buildQuestionSet, getTimestamp, TEST_TIME } from '../../test/records';
 
 const listing = buildListing();
@@ -59,4 +66,28 @@ test('validateDraft leaves out references to deleted records', () => {
 
 test('validateDraft names the limit of a notice that is too long', () => {
   expect(validateEdit({ notice: 'a'.repeat(2_001) }).errors.notice).toBe('Use at most 2,000 characters.');
+});
+
+describe('the schedule warning', () => {
+  const live = buildOpenHouse(listing);
+  const started = { ...live, startedAt: getTimestamp(-0.1) };
+  const past = { startsAt: getTimestamp(-27), endsAt: getTimestamp(-24) };
+  const nextWeek = { startsAt: getTimestamp(168), endsAt: getTimestamp(171) };
+  const getWarning = (stored, changes) => getScheduleWarning({ ...stored, ...changes }, stored, TEST_TIME);
+
+  test.each([
+    ['saved as ended', undefined, past],
+    ['stays ended', { ...started, manuallyEndedAt: getTimestamp() }, nextWeek],
+    ['live from now on', started, nextWeek],
+  ])('says "%s"', (expectedText, stored, changes) => {
+    expect(getWarning(stored, changes)).toContain(expectedText);
+  });
+
+  test.each([
+    ['a postponed open house whose kiosk never started', live, nextWeek],
+    ['a later end time', started, { endsAt: getTimestamp(5) }],
+    ['an edit of a past open house', { ...live, ...past }, {}],
+  ])('is undefined for %s', (_name, stored, changes) => {
+    expect(getWarning(stored, changes)).toBeUndefined();
+  });
 });

@@ -1,4 +1,5 @@
 import { getStreet } from './listing';
+import { compareLatestStartFirst } from './openHouse';
 import { formatCount } from './text';
 import { formatDate } from './time';
 
@@ -6,9 +7,7 @@ const MAX_LISTED_COUNT = 4;
 
 /** Returns the open houses of the Map `openHouses` whose `field` is `recordId`, latest first. */
 export function listOpenHousesUsing(openHouses, field, recordId) {
-  return [...openHouses.values()]
-    .filter((openHouse) => openHouse[field] === recordId)
-    .sort((first, second) => Date.parse(second.startsAt) - Date.parse(first.startsAt));
+  return [...openHouses.values()].filter((openHouse) => openHouse[field] === recordId).sort(compareLatestStartFirst);
 }
 
 export function describeUsage(openHouseCount) {

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import Figure from './Figure';
 import useFollowUpInput from './useFollowUpInput';
-import useRenderTime from './useRenderTime';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import IconTile from '../../components/ui/IconTile';
 import useFeedback from '../../hooks/useFeedback';
+import useNow from '../../hooks/useNow';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import useWrite from '../../hooks/useWrite';
 import { describeFollowUps, summarizeFollowUps } from '../../lib/followUpSummary';
@@ -35,7 +35,7 @@ export default function FollowUpCard({ openHouse }) {
   const isOnline = useIsOnline();
   const { confirm } = useFeedback();
   const input = useFollowUpInput(openHouse);
-  const now = useRenderTime();
+  const now = useNow();
   if (!input) return null;
 
   const recordId = openHouse.id;
@@ -69,7 +69,7 @@ export default function FollowUpCard({ openHouse }) {
     state === 'scheduled' &&
       isEnded && { label: 'Cancel follow-ups', variant: 'plain', onPress: () => setCancelled(true) },
     state === 'cancelled' &&
-      summary.dueTime > now && { label: 'Resume follow-ups', variant: 'plain', onPress: () => setCancelled(false) },
+      !summary.isDue && { label: 'Resume follow-ups', variant: 'plain', onPress: () => setCancelled(false) },
   ].filter(Boolean);
 
   return (

@@ -1,13 +1,10 @@
 import Badge from '../../components/ui/Badge';
+import { SYNC_BADGES } from '../../lib/syncBadges';
 
 const STATUS_BADGES = {
   scheduled: { label: 'Scheduled', tone: 'info' },
   live: { label: 'Live now', tone: 'success', hasDot: true },
   ended: { label: 'Ended', tone: 'neutral' },
-};
-const SYNC_BADGES = {
-  pending: { label: 'On device', tone: 'warning', icon: 'cloud-offline-outline' },
-  failed: { label: 'Not uploaded', tone: 'danger' },
 };
 
 /** Shows `status`, or `syncState` in its place when that is given. */

@@ -10,6 +10,7 @@ import useNow from '../../hooks/useNow';
 import { useRecord, useRecordsByOpenHouse } from '../../hooks/useRecords';
 import { getStreet } from '../../lib/listing';
 import { formatSchedule, getOpenHouseStatus } from '../../lib/openHouse';
+import { SYNC_BADGES } from '../../lib/syncBadges';
 import { formatCount, formatNumber, joinDetails } from '../../lib/text';
 import { formatTimeRange, formatWeekday, getRelativeDayName, MONTH_NAMES, toWallClock } from '../../lib/time';
 import common from '../../styles/common';
@@ -33,12 +34,14 @@ export default memo(function OpenHouseCard({ openHouse }) {
     status === 'ended' && visitorsByOpenHouse
       ? describeResults(visitorsByOpenHouse.get(openHouse.id) ?? [], messages, date, openHouse, now)
       : describeHours(openHouse, now);
+  const statusText = status === 'ended' ? `ended, ${details}` : status;
+  const spokenState = openHouse.syncState ? `${SYNC_BADGES[openHouse.syncState].label}, ${statusText}` : statusText;
   const badge = <OpenHouseBadge status={status} syncState={openHouse.syncState} />;
   const hasSideBadge = width / fontScale >= SIDE_BADGE_MIN_WIDTH;
 
   return (
     <Card
-      aria-label={`${street}, ${formatSchedule(openHouse, now)}, ${status === 'ended' ? `ended, ${details}` : status}`}
+      aria-label={`${street}, ${formatSchedule(openHouse, now)}, ${spokenState}`}
       onPress={() => navigation.navigate('OpenHouseDetail', { openHouseId: openHouse.id })}
       style={common.row}
     >

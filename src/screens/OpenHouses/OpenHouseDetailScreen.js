@@ -2,7 +2,6 @@ import { FlatList } from 'react-native';
 
 import OpenHouseMenu from './OpenHouseMenu';
 import OpenHouseOverview from './OpenHouseOverview';
-import useRenderTime from './useRenderTime';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
@@ -10,6 +9,7 @@ import Header from '../../components/ui/Header';
 import IconTile from '../../components/ui/IconTile';
 import Screen from '../../components/ui/Screen';
 import Skeleton from '../../components/ui/Skeleton';
+import useNow from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import useRefresh from '../../hooks/useRefresh';
 import { getStreet } from '../../lib/listing';
@@ -26,7 +26,7 @@ export default function OpenHouseDetailScreen({ route }) {
   const openHouse = useRecord('openHouses', openHouseId);
   const listing = useRecord('listings', openHouse?.listingId);
   const rows = useLeadRows({ openHouseId });
-  const now = useRenderTime();
+  const now = useNow();
   const listPadding = useListPadding();
   const refreshProps = useRefresh();
 

@@ -21,7 +21,7 @@ import { FREE_OPEN_HOUSE_LIMIT } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import useNow from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
-import { getAutomaticEndTime } from '../../lib/openHouse';
+import { getScheduleWarning } from '../../lib/openHouseDraft';
 import { MONTH_NAMES, toWallClock } from '../../lib/time';
 import common from '../../styles/common';
 import { useThemedStyles } from '../../styles/useTheme';
@@ -47,7 +47,7 @@ export default function OpenHouseEditorScreen({ route: { params = {} } }) {
     if (invalidField === 'delayText') delayRef.current?.focus();
   }
 
-  const isOver = (record) => getAutomaticEndTime(record) <= now;
+  const scheduleWarning = getScheduleWarning(openHouse, stored, now);
   const monthName = MONTH_NAMES[toWallClock(openHouse.startsAt, openHouse.timeZone).getUTCMonth()];
 
   return (
@@ -61,9 +61,7 @@ export default function OpenHouseEditorScreen({ route: { params = {} } }) {
             onChange={(listingId) => updateDraft({ listingId })}
           />
           <ScheduleFields schedule={draft.schedule} onChange={(schedule) => updateDraft({ schedule })} />
-          {isOver(openHouse) && !(stored && isOver(stored)) && (
-            <Banner tone="warning" message="This time has passed, so the open house will be saved as ended." />
-          )}
+          {scheduleWarning ? <Banner tone="warning" message={scheduleWarning} /> : null}
           {isOverLimit && (
             <Banner
               tone="warning"

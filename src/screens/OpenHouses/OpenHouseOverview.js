@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import EndReminderBanner from './EndReminderBanner';
 import FollowUpCard from './FollowUpCard';
 import QrCodeCard from './QrCodeCard';
 import RefusalBanner from './RefusalBanner';
@@ -33,6 +34,7 @@ export default function OpenHouseOverview({ openHouse, listing, status }) {
   return (
     <View style={[common.stack, styles.overview]}>
       <RefusalBanner openHouse={openHouse} />
+      {status === 'live' && <EndReminderBanner openHouse={openHouse} />}
       <VisitorCountCard visitors={visitors} status={status} />
       {status === 'ended' ? (
         <Button {...reportButtonProps} />

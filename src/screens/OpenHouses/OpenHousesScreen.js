@@ -3,13 +3,13 @@ import { FlatList } from 'react-native';
 import LiveOpenHouseCard from './LiveOpenHouseCard';
 import OpenHouseCard from './OpenHouseCard';
 import OpenHousesEmptyState from './OpenHousesEmptyState';
-import useRenderTime from './useRenderTime';
 import FirstSyncState from '../../components/FirstSyncState';
 import TourTarget from '../../components/TourTarget';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import Screen from '../../components/ui/Screen';
 import SectionLabel from '../../components/ui/SectionLabel';
+import useNow from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useRecords';
 import useRefresh from '../../hooks/useRefresh';
 import { groupByStatus } from '../../lib/openHouse';
@@ -19,7 +19,7 @@ import useListPadding from '../../styles/useListPadding';
 
 export default function OpenHousesScreen({ navigation }) {
   const openHouses = useCollection('openHouses');
-  const now = useRenderTime();
+  const now = useNow();
   const listPadding = useListPadding();
   const refreshProps = useRefresh();
   const groups = groupByStatus(openHouses.values(), now);

@@ -51,6 +51,16 @@ async function renderDetail(openHouse, { agent = buildPremiumAgent(), prepare, .
   };
 }
 
+test('offers to end a live open house whose end time has passed', async () => {
+  const schedule = { startsAt: getTimestamp(-3), endsAt: getTimestamp(-0.5) };
+  const { user, chooseDialogAction, listMutations } = await renderDetail({ ...live, ...schedule });
+
+  await user.press(await findButton('End now'));
+  await chooseDialogAction('End open house');
+
+  await waitFor(() => expect(listMutations()).toMatchObject([{ type: 'endOpenHouse' }]));
+});
+
 describe('the tab', () => {
   test('leads to a listing first when there is none', async () => {
     const { user } = await renderApp({ route: TAB_ROUTE });

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAgent } from '../../hooks/useAgent';
 import useDiscardPrompt from '../../hooks/useDiscardPrompt';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useNow from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useRecords';
 import useWrite from '../../hooks/useWrite';
@@ -67,7 +68,7 @@ export default function useOpenHouseForm(params) {
   const [draft, setDraft] = useState(initialDraft);
   const [appliedParams, setAppliedParams] = useState(params);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isSaving = useRef(false);
+  const [, runAction] = useExclusiveAction();
   const allowLeave = useDiscardPrompt(JSON.stringify(draft) !== JSON.stringify(initialDraft));
   const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
 
@@ -81,23 +82,20 @@ export default function useOpenHouseForm(params) {
   const openHouse = { ...stored, ...body, id: recordId };
   const isOverLimit = exceedsOpenHouseLimit({ agent, openHouses, openHouse, now });
 
+  async function storeOpenHouse() {
+    if (!(await write(...buildWrites(recordId, body)))) return;
+    allowLeave();
+    if (stored) navigation.goBack();
+    else navigation.replace('OpenHouseDetail', { openHouseId: recordId });
+  }
+
   /** Resolves to the name of the first invalid field, when there is one. */
   async function saveDraft() {
     setHasSubmitted(true);
     const invalidField = Object.keys(errors).find((field) => errors[field]);
-    if (invalidField || isSaving.current) return invalidField;
-    if (isOverLimit) {
-      navigation.navigate('Paywall', { reason: 'openHouseLimit' });
-      return undefined;
-    }
-    isSaving.current = true;
-    if (await write(...buildWrites(recordId, body))) {
-      allowLeave();
-      if (stored) navigation.goBack();
-      else navigation.replace('OpenHouseDetail', { openHouseId: recordId });
-    } else {
-      isSaving.current = false;
-    }
+    if (invalidField) return invalidField;
+    if (isOverLimit) navigation.navigate('Paywall', { reason: 'openHouseLimit' });
+    else await runAction('save', storeOpenHouse);
     return undefined;
   }
 
