@@ -22,6 +22,8 @@ const getTomorrowSchedule = () => ({
   startsAt: new Date(Date.now() + 24 * HOUR_MS),
   endsAt: new Date(Date.now() + 27 * HOUR_MS),
 });
+const startOpenHouse = (client, { id }) =>
+  client.request('POST', `/open-houses/${id}/start`, { occurredAt: new Date() });
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 test('form', async ({ createAgent, openApp }) => {
@@ -60,6 +62,21 @@ test('thank-you', async ({ createAgent, openApp }) => {
   await captureScreen(page, 'kiosk-thank-you');
 });
 
+test('full storage', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const page = await openKiosk(openApp, client, await createOpenHouse(client, { questions: QUESTIONS.slice(1) }));
+  await waitForText(page, QUESTIONS[1].label);
+  await fillContact(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+  });
+  await clickButton(page, 'Sign in');
+  await waitForText(page, 'Not saved');
+  await captureScreen(page, 'kiosk-form-not-saved');
+});
+
 test('practice run with long content', async ({ createAgent, openApp }) => {
   const client = await createAgent({ name: 'Alexandria Konstantinopoulos-Featherstonehaugh de la Fuente' });
   const options = ['Pool', 'A ground-floor bedroom with its own bathroom for a relative', 'Garage', 'Large yard'];
@@ -78,6 +95,26 @@ test('practice run with long content', async ({ createAgent, openApp }) => {
   await captureScreen(page, 'kiosk-form-long', { sizes: MAIN_SIZES });
   await page.getByRole('button', { name: 'Sign in' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'kiosk-form-notice');
+});
+
+test('practice run that reaches the start time', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const openHouse = await createOpenHouse(client, { questions: QUESTIONS.slice(1), ...getTomorrowSchedule() });
+  const page = await openKiosk(openApp, client, openHouse, { mode: 'slideshow', isPractice: true });
+  await page.getByRole('img', { name: /^Photo/ }).waitFor();
+  await captureScreen(page, 'kiosk-practice-slideshow');
+
+  await clickButton(page, 'Show controls');
+  await clickButton(page, 'Sign in');
+  await fillContact(page);
+  await captureScreen(page, 'kiosk-practice-form', { sizes: ['small'] });
+
+  await startOpenHouse(client, openHouse);
+  await waitForText(page, 'Practice is over');
+  await captureScreen(page, 'kiosk-practice-over');
+  await clickButton(page, 'Sign in');
+  await waitForText(page, 'your sign-in is saved');
+  await captureScreen(page, 'kiosk-practice-over-thank-you');
 });
 
 test('QR code and switch', async ({ createAgent, openApp }) => {
@@ -102,6 +139,25 @@ test('QR code and switch', async ({ createAgent, openApp }) => {
   await enterPin(page);
   await waitForText(page, 'Switch to 215 Alder Street');
   await captureScreen(page, 'kiosk-exit-summary');
+});
+
+test('QR code of an open house without a token', async ({ createAgent, openApp }) => {
+  const client = await createAgent();
+  const openHouse = await createOpenHouse(client);
+  const page = await openKiosk(openApp, client, openHouse, { mode: 'qrCode' });
+  await waitForText(page, 'Scan to sign in');
+  await page.route('**/sync?*', async (route) => {
+    const response = await route.fetch();
+    const syncPage = await response.json();
+    syncPage.openHouses.forEach((record) => delete record.publicToken);
+    await route.fulfill({ response, json: syncPage });
+  });
+
+  await startOpenHouse(client, openHouse);
+  await waitForText(page, 'No QR code yet');
+  await page.context().setOffline(true);
+  await waitForText(page, 'Offline – saving on device');
+  await captureScreen(page, 'kiosk-qr-code-pending', { sizes: ['small'] });
 });
 
 test('PIN and reset', async ({ createAgent, openApp }) => {

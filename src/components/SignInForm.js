@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import FormField from './FormField';
@@ -13,6 +13,7 @@ import VisitorEmailField from './VisitorEmailField';
 import { PRIVATE_INPUT_PROPS } from '../constants/privateInput';
 import { RADIUS, SPACING } from '../constants/theme';
 import { useAgent } from '../hooks/useAgent';
+import useExclusiveAction from '../hooks/useExclusiveAction';
 import { createFormStore } from '../lib/formStore';
 import { getDeviceCountry } from '../lib/phone';
 import { getConsentText, MISSING_CONTACT_MESSAGE, validateSignIn } from '../lib/signInForm';
@@ -33,6 +34,7 @@ const NAME_FIELDS = [
  * - `onEdit()` runs after each change.
  * - `submitError` says why the last submit was not saved.
  * - `isPaused` closes the country picker, which would cover a warning.
+ * - `children` go above the submit button.
  */
 export default function SignInForm({
   questions,
@@ -43,6 +45,7 @@ export default function SignInForm({
   onSubmit,
   onInvalid,
   onEdit,
+  children,
 }) {
   const styles = useThemedStyles(createStyles);
   const consentText = getConsentText(useAgent());
@@ -52,7 +55,7 @@ export default function SignInForm({
   });
   const [fieldViews] = useState(() => new Map());
   const [inputs] = useState(() => new Map());
-  const isSubmitting = useRef(false);
+  const [, runAction] = useExclusiveAction();
 
   useEffect(() => onEdit && store.subscribe(onEdit), [onEdit, store]);
 
@@ -70,16 +73,12 @@ export default function SignInForm({
   }
 
   async function submitForm() {
-    if (isSubmitting.current) return;
     Keyboard.dismiss();
     const { values, errors } = validateSignIn(questions, store.getValues());
     store.setErrors(errors);
     const [firstInvalidName] = Object.keys(errors);
     if (firstInvalidName) return onInvalid?.(fieldViews.get(firstInvalidName));
-
-    isSubmitting.current = true;
     await onSubmit({ ...values, consentText, noticeText: notice || undefined });
-    isSubmitting.current = false;
   }
 
   return (
@@ -130,8 +129,9 @@ export default function SignInForm({
           <Checkbox label={consentText} labelVariant="secondary" isChecked={value} onChange={onChange} />
         )}
       </FormField>
+      {children}
       <FieldError message={submitError} />
-      <Button label="Sign in" onPress={submitForm} />
+      <Button label="Sign in" onPress={() => runAction('submit', submitForm)} />
     </View>
   );
 }

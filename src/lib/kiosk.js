@@ -1,4 +1,4 @@
-import { getOpenHouseStatus } from './openHouse';
+import { getOpenHouseStatus, groupByStatus } from './openHouse';
 import { HOUR_MS } from './time';
 
 const EARLY_START_THRESHOLD_MS = HOUR_MS;
@@ -10,18 +10,20 @@ export function isEarlyStart(openHouse, now) {
   );
 }
 
-/** A practice run stops when its open house goes live, so that a real visitor is never discarded. */
-export function isPracticeRun(lock, openHouse, now) {
-  return Boolean(lock.isPractice && openHouse) && getOpenHouseStatus(openHouse, now) === 'scheduled';
+/**
+ * Returns 'active' or 'over' for the `lock` of a practice run, else undefined. A run is over once its open house is
+ * live, so that a real visitor is never discarded.
+ */
+export function getPracticeState(lock, openHouse, now) {
+  if (!lock.isPractice) return undefined;
+  return openHouse && getOpenHouseStatus(openHouse, now) === 'scheduled' ? 'active' : 'over';
 }
 
 /** Returns the live open houses, latest start first, when `openHouseId` has ended or is not in the Map `openHouses`. */
 export function listSwitchTargets(openHouses, openHouseId, now) {
   const current = openHouses.get(openHouseId);
   if (current && getOpenHouseStatus(current, now) !== 'ended') return [];
-  return [...openHouses.values()]
-    .filter((openHouse) => getOpenHouseStatus(openHouse, now) === 'live')
-    .sort((first, second) => Date.parse(second.startsAt) - Date.parse(first.startsAt));
+  return groupByStatus(openHouses.values(), now).live;
 }
 
 /** Returns why the QR code of `openHouse` cannot be scanned, or undefined when it can. */

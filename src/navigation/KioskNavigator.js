@@ -5,6 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import navigationRef from './navigationRef';
 import RouteStack from './RouteStack';
+import ErrorBoundary from '../components/ErrorBoundary';
+import Button from '../components/ui/Button';
 import { useAgent } from '../hooks/useAgent';
 import useBackHandler from '../hooks/useBackHandler';
 import { usePurchaseResend } from '../hooks/usePurchaseQueue';
@@ -28,6 +30,14 @@ function goBackWithinKiosk() {
   if (navigationRef.canGoBack()) navigationRef.goBack();
 }
 
+/** A screen that fails on every render must still lead to the PIN, or the agent could never leave. */
+function renderScreenLayout({ navigation, children }) {
+  const exitButton = (
+    <Button variant="text" icon="lock-closed" label="Exit kiosk" onPress={() => navigation.navigate('KioskExit')} />
+  );
+  return <ErrorBoundary recoveryAction={exitButton}>{children}</ErrorBoundary>;
+}
+
 /** The only routes that exist while visitors hold the device. */
 export default function KioskNavigator() {
   const dispatch = useDispatch();
@@ -44,7 +54,7 @@ export default function KioskNavigator() {
   return (
     <KioskProvider lock={lock}>
       <StatusBar hidden />
-      <RouteStack routes={ROUTES} initialRouteName={INITIAL_ROUTE_NAMES[lock.mode]} />
+      <RouteStack routes={ROUTES} initialRouteName={INITIAL_ROUTE_NAMES[lock.mode]} screenLayout={renderScreenLayout} />
     </KioskProvider>
   );
 }

@@ -2,13 +2,21 @@ import { completeLogin } from './sessionActions';
 import { getRemainingPinDelay, verifyPin } from '../../lib/kioskPin';
 import { dispatchDurably } from '../persistence';
 import { loadPinHash, savePinHash } from '../pinCache';
-import { KIOSK_LOCKED, KIOSK_UNLOCKED, PIN_ACCEPTED, PIN_REJECTED, PINNING_TIP_SEEN } from '../types/kioskTypes';
+import {
+  KIOSK_LOCKED,
+  KIOSK_UNLOCKED,
+  PIN_ACCEPTED,
+  PIN_REJECTED,
+  PINNING_TIP_SEEN,
+  PRACTICE_RUN_ENDED,
+} from '../types/kioskTypes';
 
 const getAgent = (engine) => engine.getView('agents').get(engine.agentId);
 
 /** The lock is stored before the kiosk appears, so a restart cannot escape it. */
 export const lockKiosk = (lock) => dispatchDurably({ type: KIOSK_LOCKED, lock });
 export const unlockKiosk = () => ({ type: KIOSK_UNLOCKED });
+export const endPracticeRun = () => ({ type: PRACTICE_RUN_ENDED });
 export const markPinningTipSeen = () => ({ type: PINNING_TIP_SEEN });
 
 export const cachePinHash =

@@ -1,4 +1,11 @@
-import { KIOSK_LOCKED, KIOSK_UNLOCKED, PIN_ACCEPTED, PIN_REJECTED, PINNING_TIP_SEEN } from '../types/kioskTypes';
+import {
+  KIOSK_LOCKED,
+  KIOSK_UNLOCKED,
+  PIN_ACCEPTED,
+  PIN_REJECTED,
+  PINNING_TIP_SEEN,
+  PRACTICE_RUN_ENDED,
+} from '../types/kioskTypes';
 import { LOGGED_OUT } from '../types/sessionTypes';
 
 // `lock` is `{ openHouseId, mode: 'form' | 'slideshow' | 'qrCode', isPractice }` while visitors hold the device.
@@ -9,6 +16,8 @@ export default function kioskReducer(state = INITIAL_STATE, action) {
   switch (action.type) {
     case KIOSK_LOCKED:
       return { ...state, lock: action.lock };
+    case PRACTICE_RUN_ENDED:
+      return { ...state, lock: state.lock && { ...state.lock, isPractice: false } };
     case KIOSK_UNLOCKED:
     case LOGGED_OUT:
       return { ...state, lock: null, pinFailures: null };

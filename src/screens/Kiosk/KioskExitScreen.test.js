@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler, Platform } from 'react-native';
 
 import {
@@ -10,12 +11,21 @@ import {
   pressButton,
   renderKiosk,
 } from '../../../test/kiosk';
-import { buildListing, buildOpenHouse, getTimestamp, TEST_TIME } from '../../../test/records';
+import {
+  buildListing,
+  buildOpenHouse,
+  buildQuestion,
+  buildQuestionSet,
+  getTimestamp,
+  TEST_TIME,
+} from '../../../test/records';
 import { getCurrentRoute } from '../../../test/renderApp';
 import { buildErrorResponse } from '../../../test/server.fake';
 import { hashPin, verifyPin } from '../../lib/kioskPin';
 import { savePinHash } from '../../redux/pinCache';
 import { DEVICE_STATE_KEY, getReplicaPrefix, removeKeys } from '../../sync/storageKeys';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const NEW_PIN = '1357';
 
@@ -176,6 +186,51 @@ describe('the exit', () => {
 
     expect(isHandled).toBe(Platform.OS === 'android');
     expect(getCurrentRoute().name).toBe('KioskForm');
+  });
+});
+
+describe('a render error', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+
+  /** A choice question without options makes the form throw on every render. */
+  function syncInvalidQuestion({ openHouse, syncChanges }) {
+    const questionSet = buildQuestionSet([buildQuestion({ type: 'single', options: null })]);
+    return syncChanges({ questionSets: [{ ...questionSet, id: openHouse.questionSetId, syncVersion: 1_000 }] });
+  }
+
+  test('in the navigator shows the recovery screen, whose retry returns to the locked kiosk', async () => {
+    const kiosk = await renderKiosk();
+    useKeepAwake.mockImplementation(() => {
+      throw new Error('useKeepAwake failed');
+    });
+    await kiosk.syncChanges({ agent: { ...kiosk.agent, name: 'Dana Reyes', syncVersion: 1_000 } });
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+    useKeepAwake.mockReset();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByLabelText('First name')).toBeOnTheScreen();
+    expect(getStoredLock(kiosk)).not.toBeNull();
+  });
+
+  test('that repeats in the form keeps the lock', async () => {
+    const kiosk = await renderKiosk();
+    await syncInvalidQuestion(kiosk);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(getStoredLock(kiosk)).not.toBeNull();
+  });
+
+  test('that repeats in the form still leads to the PIN', async () => {
+    const kiosk = await renderKiosk();
+    await syncInvalidQuestion(kiosk);
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await submitExitPin(KIOSK_PIN);
+
+    expect(getStoredLock(kiosk)).toBeNull();
   });
 });
 

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import AbandonmentWarning, { WARNING_DURATION_MS } from './AbandonmentWarning';
 import KioskLayout from './KioskLayout';
+import PracticeNotice from './PracticeNotice';
 import useIdleTimer from './useIdleTimer';
 import useKiosk from './useKiosk';
 import useSaveVisitor from './useSaveVisitor';
@@ -13,11 +14,12 @@ import common from '../../styles/common';
 const ABANDONMENT_TIMEOUT_MS = 60_000;
 const SAVE_FAILURE_MESSAGE = 'Not saved: this device is out of space. Please tell the host, then try again.';
 
-/** One visitor's form. `onSaved({ firstName, isPractice })` runs only once the visitor is durable. */
+/** One visitor's form. `onSaved({ firstName, practiceState })` runs only once the visitor is durable. */
 export default function KioskForm({ onSaved, onAbandoned }) {
   const { lock, openHouse, questions } = useKiosk();
   const saveVisitor = useSaveVisitor();
   const layout = useRef(null);
+  const isTouched = useRef(false);
   const isEdited = useRef(false);
   const [hasWarning, setHasWarning] = useState(false);
   const [submitError, setSubmitError] = useState();
@@ -26,7 +28,8 @@ export default function KioskForm({ onSaved, onAbandoned }) {
     if (isEdited.current) {
       Keyboard.dismiss();
       setHasWarning(true);
-    } else if (lock.mode !== 'form') {
+    } else if (isTouched.current || lock.mode !== 'form') {
+      // Nothing was typed, but the form may be scrolled or under the country picker.
       onAbandoned();
     }
   });
@@ -36,6 +39,11 @@ export default function KioskForm({ onSaved, onAbandoned }) {
     restartTimer();
   }, [restartTimer]);
 
+  function recordTouch() {
+    isTouched.current = true;
+    restartTimer();
+  }
+
   function dismissWarning() {
     setHasWarning(false);
     restartTimer();
@@ -44,9 +52,9 @@ export default function KioskForm({ onSaved, onAbandoned }) {
   async function submitVisitor(values) {
     setSubmitError(undefined);
     try {
-      const { isPractice } = await saveVisitor(values);
+      const { practiceState } = await saveVisitor(values);
       Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      onSaved({ firstName: values.firstName, isPractice });
+      onSaved({ firstName: values.firstName, practiceState });
     } catch (error) {
       console.warn('Storing a visitor failed', error);
       setSubmitError(SAVE_FAILURE_MESSAGE);
@@ -54,8 +62,8 @@ export default function KioskForm({ onSaved, onAbandoned }) {
   }
 
   return (
-    <View style={common.fill} onTouchStart={restartTimer}>
-      <KioskLayout ref={layout}>
+    <View style={common.fill} onTouchStart={recordTouch}>
+      <KioskLayout ref={layout} isCovered={hasWarning}>
         <SignInForm
           questions={questions}
           notice={openHouse?.notice}
@@ -65,7 +73,9 @@ export default function KioskForm({ onSaved, onAbandoned }) {
           onSubmit={submitVisitor}
           onInvalid={(view) => layout.current.scrollToView(view)}
           onEdit={recordEdit}
-        />
+        >
+          <PracticeNotice variant="banner" />
+        </SignInForm>
       </KioskLayout>
       {hasWarning && <AbandonmentWarning onContinue={dismissWarning} onClear={onAbandoned} />}
     </View>

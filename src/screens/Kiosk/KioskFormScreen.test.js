@@ -184,6 +184,17 @@ test('shows no warning on an untouched form', async () => {
   expect(screen.queryByText('Still there?')).toBeNull();
 });
 
+test('closes a country picker that was left open on an empty form', async () => {
+  await renderKiosk();
+  fireEvent(screen.getByRole('button', { name: /^Country/ }), 'touchStart');
+  await pressButton(/^Country/);
+  expect(screen.getByLabelText('Search country or code')).toBeOnTheScreen();
+
+  await advanceTimers(45_000);
+
+  expect(screen.queryByLabelText('Search country or code')).toBeNull();
+});
+
 test('keeps the screen awake', async () => {
   useKeepAwake.mockClear();
 
@@ -236,27 +247,66 @@ test('keeps accepting visitors after the session has expired', async () => {
   expect(kiosk.listVisitorBodies()).toHaveLength(1);
 });
 
-test('stores nothing in a practice run, and says so', async () => {
-  const kiosk = await renderKiosk({ openHouse: TOMORROW, lock: { isPractice: true } });
+describe('a practice run', () => {
+  async function renderPracticeRun(mode = 'form') {
+    let now = TEST_TIME;
+    const kiosk = await renderKiosk({
+      openHouse: TOMORROW,
+      lock: { mode, isPractice: true },
+      prepare: ({ services }) => (services.getDeviceTime = () => now),
+    });
+    return { ...kiosk, advanceToStart: () => (now = Date.parse(TOMORROW.startsAt)) };
+  }
 
-  await signInVisitor();
+  test.each(['form', 'slideshow', 'qrCode'])('is marked in the mode %s', async (mode) => {
+    await renderPracticeRun(mode);
 
-  expect(screen.getByText(/Nothing was saved/)).toBeOnTheScreen();
-  expect(kiosk.listMutations()).toEqual([]);
-});
-
-test('stores visitors once a practice run reaches the start time', async () => {
-  let now = TEST_TIME;
-  const kiosk = await renderKiosk({
-    openHouse: TOMORROW,
-    lock: { isPractice: true },
-    prepare: ({ services }) => (services.getDeviceTime = () => now),
+    expect(screen.getByText('Practice – nothing is saved')).toBeOnTheScreen();
   });
 
-  now = Date.parse(TOMORROW.startsAt);
-  await signInVisitor();
+  test('stores nothing, and says so', async () => {
+    const kiosk = await renderPracticeRun();
 
-  expect(kiosk.listVisitorBodies()).toHaveLength(1);
+    await signInVisitor();
+
+    expect(screen.getByText(/Nothing was saved/)).toBeOnTheScreen();
+    expect(kiosk.listMutations()).toEqual([]);
+  });
+
+  test('says that it is over at the start time', async () => {
+    const kiosk = await renderPracticeRun();
+
+    kiosk.advanceToStart();
+    await advanceTimers(15_000);
+
+    expect(screen.getByText('Practice is over')).toBeOnTheScreen();
+    expect(screen.getByText(/every sign-in is now saved/)).toBeOnTheScreen();
+  });
+
+  test('stores a visitor from the start time, and says so', async () => {
+    const kiosk = await renderPracticeRun();
+
+    kiosk.advanceToStart();
+    await signInVisitor();
+
+    expect(kiosk.listVisitorBodies()).toHaveLength(1);
+    expect(screen.getByText(/your sign-in is saved/)).toBeOnTheScreen();
+  });
+
+  test('does not resume when the open house is postponed after a stored visitor', async () => {
+    const kiosk = await renderPracticeRun();
+    kiosk.advanceToStart();
+    await signInVisitor();
+    await advanceTimers(3_000);
+
+    const { syncVersion } = kiosk.openHouse;
+    await kiosk.syncChanges({
+      openHouses: [{ ...kiosk.openHouse, startsAt: getTimestamp(25), syncVersion: syncVersion + 1 }],
+    });
+    await signInVisitor();
+
+    expect(kiosk.listVisitorBodies()).toHaveLength(2);
+  });
 });
 
 test('returns to the QR code after a sign-in on the device', async () => {

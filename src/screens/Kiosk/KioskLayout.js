@@ -16,9 +16,9 @@ const FORM_MAX_WIDTH = 540;
 
 /**
  * Puts the form, `children`, under the home's photo, or beside it on a tablet. The form keeps its position in the
- * tree, so a rotation loses nothing. `ref` receives `scrollToView(view)`.
+ * tree, so a rotation loses nothing. `ref` receives `scrollToView(view)`. `isCovered` hides it from TalkBack.
  */
-export default function KioskLayout({ ref, children }) {
+export default function KioskLayout({ ref, isCovered, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= TABLET_MIN_WIDTH;
@@ -42,12 +42,18 @@ export default function KioskLayout({ ref, children }) {
   };
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+    >
       {isWide && <KioskSidePanel />}
       <View style={common.grow}>
         <KeyboardAwareScrollView
           ref={scroller}
           bottomOffset={KEYBOARD_CLEARANCE}
+          // A submit hides the keyboard, and restoring the offset then would undo the scroll to the first error.
+          disableScrollOnKeyboardHide
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           bounces={false}
@@ -63,7 +69,7 @@ export default function KioskLayout({ ref, children }) {
                       Please sign in
                     </AppText>
                   )}
-                  <AppText color="textSecondary">Your name, and an email or a phone number.</AppText>
+                  <AppText color="textSecondary">Your name, and an email or phone.</AppText>
                 </View>
                 {children}
               </View>

@@ -11,8 +11,6 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import EmptyState from '../../components/ui/EmptyState';
 import { GUTTER, SPACING, TABLET_MIN_WIDTH } from '../../constants/theme';
-import { usePublicUrl } from '../../hooks/useSyncStatus';
-import { getSignInUrl } from '../../lib/openHouse';
 import common from '../../styles/common';
 
 const MAX_QR_CODE_SIZE = 480;
@@ -37,11 +35,9 @@ const PROBLEMS = {
 export default function KioskQrCodeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { openHouse, qrCodeProblem } = useKiosk();
-  const publicUrl = usePublicUrl();
+  const { qrCodeProblem, signInUrl } = useKiosk();
   const isTablet = Math.min(width, height) >= TABLET_MIN_WIDTH;
   const qrCodeSize = Math.floor(Math.min(width - 2 * SPACING.xxxl, height * 0.42, MAX_QR_CODE_SIZE));
-  const signInUrl = !qrCodeProblem && getSignInUrl(openHouse, publicUrl);
 
   return (
     <KioskPhoto isDimmed style={common.fill}>

@@ -12,9 +12,7 @@ import QrCode from '../../components/QrCode';
 import AppText from '../../components/ui/AppText';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useAgent } from '../../hooks/useAgent';
-import { usePublicUrl } from '../../hooks/useSyncStatus';
 import { formatFacts, formatPrice } from '../../lib/listing';
-import { getSignInUrl } from '../../lib/openHouse';
 import { joinDetails } from '../../lib/text';
 import common from '../../styles/common';
 import { useThemedStyles } from '../../styles/useTheme';
@@ -28,11 +26,10 @@ export default function KioskSidePanel() {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { openHouse, listing, qrCodeProblem } = useKiosk();
+  const { listing, signInUrl } = useKiosk();
   const { name, brokerage } = useAgent();
-  const publicUrl = usePublicUrl();
   const hasDetails = height >= DETAILS_MIN_HEIGHT;
-  const hasQrCode = hasDetails && !qrCodeProblem;
+  const hasQrCode = hasDetails && Boolean(signInUrl);
   const isSpacious = width >= SPACIOUS_MIN_WIDTH;
   const facts = listing && joinDetails(formatPrice(listing.price), formatFacts(listing));
   const margin = Math.max(insets.left, SPACING.xxxl);
@@ -49,7 +46,7 @@ export default function KioskSidePanel() {
       >
         {hasQrCode && (
           <View style={[common.row, styles.qrCodeCard]}>
-            <QrCode url={getSignInUrl(openHouse, publicUrl)} size={QR_CODE_SIZE} />
+            <QrCode url={signInUrl} size={QR_CODE_SIZE} />
             <View style={common.grow}>
               <AppText variant="header" color="onPhoto">
                 Skip the line

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import PracticeNotice from './PracticeNotice';
 import useKiosk from './useKiosk';
 import useSwitchTargets from './useSwitchTargets';
 import Badge from '../../components/ui/Badge';
@@ -14,7 +15,7 @@ import { useIsOnline } from '../../hooks/useSyncStatus';
 export default function KioskToolbar({ margin = GUTTER, onBack }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { isPractice } = useKiosk();
+  const { practiceState } = useKiosk();
   const isOnline = useIsOnline();
   const canSwitch = useSwitchTargets().length > 0;
 
@@ -27,10 +28,8 @@ export default function KioskToolbar({ margin = GUTTER, onBack }) {
     <View style={[styles.toolbar, { paddingTop: Math.max(insets.top, margin), paddingHorizontal: margin }]}>
       {onBack && <IconButton icon="arrow-back" label="Back" variant="onPhoto" onPress={onBack} />}
       <View aria-live="polite" style={styles.status}>
-        {isPractice && (
-          <Badge label="Practice – nothing is saved" tone="highlight" icon="school-outline" style={styles.badge} />
-        )}
-        {!isPractice && !isOnline && (
+        <PracticeNotice variant="badge" style={styles.badge} />
+        {practiceState !== 'active' && !isOnline && (
           <Badge label="Offline – saving on device" tone="warning" icon="cloud-offline-outline" style={styles.badge} />
         )}
         {canSwitch && <Button variant="plain" icon="swap-horizontal" label="Switch open house" onPress={openExit} />}

@@ -41,15 +41,17 @@ export default function PinResetForm({ pinHash, onReset }) {
   const { message, requiredMessage, inputProps } = METHODS[method];
   const hasInput = method === 'password' || sentEmail === 'code';
 
-  async function submitForm() {
+  function submitForm() {
     if (text.trim() === '') setError(requiredMessage);
-    else if (await submitCredential({ [method]: text })) onReset();
+    else submitCredential({ [method]: text }, onReset);
   }
 
-  async function requestEmail() {
-    if (!(await (isSessionExpired ? sendPasswordLink() : sendCode()))) return;
-    setSentEmail(isSessionExpired ? 'passwordLink' : 'code');
-    setText('');
+  function requestEmail() {
+    const sendEmail = isSessionExpired ? sendPasswordLink : sendCode;
+    sendEmail(() => {
+      setSentEmail(isSessionExpired ? 'passwordLink' : 'code');
+      setText('');
+    });
   }
 
   const codeLabel = sentEmail === 'code' ? 'Send a new code' : 'Email me a code';

@@ -12,12 +12,17 @@ import common from '../../styles/common';
 import { useThemedStyles } from '../../styles/useTheme';
 
 const THANK_YOU_DURATION_MS = 3_000;
+const PRACTICE_MESSAGES = {
+  active: 'Nothing was saved. Visitors get a thank-you here.',
+  over: 'The open house has started, so your sign-in is saved.',
+};
 
-export default function ThankYou({ firstName, isPractice, onFinish }) {
+export default function ThankYou({ firstName, practiceState, onFinish }) {
   const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
   const [hostName] = useAgent().name.split(' ');
   const [progress] = useState(() => new Animated.Value(0));
+  const isPractice = practiceState === 'active';
   const title = isPractice ? 'That was practice' : `Thank you, ${firstName}`;
   useIdleTimer(THANK_YOU_DURATION_MS, onFinish);
 
@@ -42,9 +47,8 @@ export default function ThankYou({ firstName, isPractice, onFinish }) {
         {title}
       </AppText>
       <AppText color="onPhoto" style={styles.message}>
-        {isPractice
-          ? 'Nothing was saved. Visitors get a thank-you here.'
-          : `Enjoy your visit. ${hostName || 'Your host'} is nearby if you have questions.`}
+        {PRACTICE_MESSAGES[practiceState] ??
+          `Enjoy your visit. ${hostName || 'Your host'} is nearby if you have questions.`}
       </AppText>
       {!isMotionReduced && (
         <View style={styles.track}>

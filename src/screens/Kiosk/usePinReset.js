@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useAgent } from '../../hooks/useAgent';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import { useApi } from '../../hooks/useRuntime';
 import { describeError } from '../../lib/errorMessages';
 import { resetPin } from '../../redux/actions/kioskActions';
@@ -10,39 +11,28 @@ import { resetPin } from '../../redux/actions/kioskActions';
 const describeResetError = (error) =>
   describeError(error.code === 'invalid_credentials' ? { code: 'wrong_password' } : error);
 
-/** The requests of a PIN reset, one at a time. Each resolves to whether it succeeded, and a failure sets `error`. */
+/** The requests of a PIN reset, one at a time. Each calls its `onSuccess` or sets `error`. */
 export default function usePinReset(pinHash) {
   const dispatch = useDispatch();
   const api = useApi();
   const { email } = useAgent();
-  const isRunning = useRef(false);
-  const [busyRequest, setBusyRequest] = useState(null);
+  const [busyRequest, runAction] = useExclusiveAction();
   const [error, setError] = useState();
 
-  async function runRequest(name, sendRequest) {
-    if (isRunning.current) return false;
-    isRunning.current = true;
-    setBusyRequest(name);
-    setError(undefined);
-    try {
-      await sendRequest();
-      return true;
-    } catch (requestError) {
-      setError(describeResetError(requestError));
-      return false;
-    } finally {
-      isRunning.current = false;
-      setBusyRequest(null);
-    }
-  }
+  const runRequest = (name, sendRequest, onSuccess) =>
+    runAction(name, () => {
+      setError(undefined);
+      return sendRequest().then(onSuccess, (requestError) => setError(describeResetError(requestError)));
+    });
 
   return {
     busyRequest,
     error,
     setError,
-    submitCredential: (credential) => runRequest('reset', () => dispatch(resetPin(credential, pinHash))),
-    sendCode: () => runRequest('email', () => api.request('POST', '/account/pin-reset-code')),
-    sendPasswordLink: () =>
-      runRequest('email', () => api.requestPublic('POST', '/auth/forgot-password', { body: { email } })),
+    submitCredential: (credential, onSuccess) =>
+      runRequest('reset', () => dispatch(resetPin(credential, pinHash)), onSuccess),
+    sendCode: (onSuccess) => runRequest('email', () => api.request('POST', '/account/pin-reset-code'), onSuccess),
+    sendPasswordLink: (onSuccess) =>
+      runRequest('email', () => api.requestPublic('POST', '/auth/forgot-password', { body: { email } }), onSuccess),
   };
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 
 import useLockKiosk from './useLockKiosk';
 import { useAgent } from '../../hooks/useAgent';
+import useExclusiveAction from '../../hooks/useExclusiveAction';
 import useFeedback from '../../hooks/useFeedback';
 import { useClock } from '../../hooks/useRuntime';
 import { isEarlyStart } from '../../lib/kiosk';
@@ -10,7 +10,7 @@ import { formatSchedule } from '../../lib/openHouse';
 
 const buildEarlyStartDialog = (openHouse, now) => ({
   title: 'This open house hasn’t started',
-  message: `${formatSchedule(openHouse, now)}. A practice run saves nothing. Starting now makes it live and saves every sign-in.`,
+  message: `${formatSchedule(openHouse, now)}. A practice run saves nothing, and ends by itself at the start time. Starting now makes it live and saves every sign-in.`,
   icon: 'time-outline',
   actions: [
     { label: 'Practice run', value: 'practice' },
@@ -26,7 +26,7 @@ export default function useStartKiosk() {
   const { showDialog } = useFeedback();
   const clock = useClock();
   const enterKiosk = useLockKiosk();
-  const isStarting = useRef(false);
+  const [, runAction] = useExclusiveAction();
 
   async function runStartSteps(openHouse, mode) {
     const now = clock.getTime();
@@ -37,10 +37,5 @@ export default function useStartKiosk() {
     else navigation.navigate('KioskPin', { lock });
   }
 
-  return async function startKiosk(openHouse, mode = 'form') {
-    if (isStarting.current) return;
-    isStarting.current = true;
-    await runStartSteps(openHouse, mode);
-    isStarting.current = false;
-  };
+  return (openHouse, mode) => runAction('start', () => runStartSteps(openHouse, mode));
 }
