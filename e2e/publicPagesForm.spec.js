@@ -108,6 +108,16 @@ test('does not thank the visitor when a Wi-Fi login page answers', async ({ page
   await expect(page.getByRole('alert')).toContainText('Your details are still here');
 });
 
+test('logs no policy violation on submit', async ({ page }) => {
+  const messages = [];
+  page.on('console', (message) => messages.push(message.text()));
+  await fillSignInForm(page);
+
+  await completeSignIn(page);
+
+  expect(messages).toEqual([]);
+});
+
 test('gives the next person a blank form', async ({ page }) => {
   await fillSignInForm(page);
   await page.getByRole('checkbox').check();

@@ -31,6 +31,9 @@ test('property page with a portrait cover', async ({ page, createAgent }) => {
   const listing = await client.createListing({ photos: ['kitchen', 'bedroom'] });
   await page.route('**/sample', (route) => route.fulfill({ path: getSamplePhotoPath('townhouse-exterior') }));
   await page.goto('/sample');
+  await page
+    .locator('img')
+    .evaluate((image) => (image.style.cssText = 'width: 390px; height: 585px; object-fit: cover'));
   const portrait = await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 390, height: 585 } });
   const form = new FormData();
   form.set('id', randomUUID());

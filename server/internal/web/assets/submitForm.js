@@ -47,7 +47,9 @@ async function sendForm(signal) {
     body: new URLSearchParams(new FormData(form)),
     signal,
   });
-  const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+  // The parser applies this page's Content-Security-Policy, which refuses another page's stylesheet.
+  const html = (await response.text()).replace(/<style>.*?<\/style>/s, '');
+  const page = new DOMParser().parseFromString(html, 'text/html');
   // A proxy or a Wi-Fi login page can answer in place of the server.
   const isOwnPage = page.querySelector('main.split, main.centered');
   const isThanked = response.ok && response.url.endsWith('/thanks');
