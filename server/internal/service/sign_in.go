@@ -23,15 +23,14 @@ func (s *Service) PutVisitor(ctx context.Context, agentID, visitorID uuid.UUID, 
 	// The visitor id is the idempotency key of a sign-in.
 	ctx = context.WithValue(ctx, idempotencyKeyContextKey{}, nil)
 	err = s.runWrite(ctx, agentID, func(tx *store.Transaction) error {
-		storedVisitor, err := store.GetRecord[model.Visitor](ctx, tx.Store, agentID, visitorID)
-		if err == nil {
-			visitor = storedVisitor
-			return errUnchanged
+		arrival, err := tx.CountNewVisitor(ctx, visitor.OpenHouseID, visitorID)
+		if errors.Is(err, model.ErrNotFound) {
+			return explainUncountedVisitor(ctx, tx, &visitor)
 		}
-		if !errors.Is(err, model.ErrNotFound) {
+		if err != nil {
 			return err
 		}
-		if err := s.insertVisitor(ctx, tx, &visitor); err != nil {
+		if err := s.insertVisitor(ctx, tx, &visitor, arrival); err != nil {
 			return err
 		}
 		if input.IsRestored || s.checkCRM(tx.Agent) != nil {
@@ -42,19 +41,33 @@ func (s *Service) PutVisitor(ctx context.Context, agentID, visitorID uuid.UUID, 
 	return visitor.Redact(), err
 }
 
-func (s *Service) insertVisitor(ctx context.Context, tx *store.Transaction, visitor *model.Visitor) error {
-	openHouse, err := tx.CountVisitorArrival(ctx, visitor.OpenHouseID)
+// explainUncountedVisitor returns the reason why a sign-in is not inserted. For a repeat that is
+// errUnchanged, and visitor becomes the stored record. A first sign-in saves these lookups.
+func explainUncountedVisitor(ctx context.Context, tx *store.Transaction, visitor *model.Visitor) error {
+	storedVisitor, err := store.GetRecord[model.Visitor](ctx, tx.Store, tx.Agent.ID, visitor.ID)
+	if err == nil {
+		*visitor = storedVisitor
+		return errUnchanged
+	}
+	if !errors.Is(err, model.ErrNotFound) {
+		return err
+	}
+	_, err = store.GetRecord[model.OpenHouse](ctx, tx.Store, tx.Agent.ID, visitor.OpenHouseID)
 	if err != nil {
 		return translateParentError(err)
 	}
-	visitor.IsLocked = !tx.Agent.IsPremium(s.Now()) && openHouse.ReceivedVisitorCount > model.FreeVisitorLimit
+	return model.ErrNotFound // Another agent has the id.
+}
+
+func (s *Service) insertVisitor(ctx context.Context, tx *store.Transaction, visitor *model.Visitor, arrival store.VisitorArrival) error {
+	visitor.IsLocked = !tx.Agent.IsPremium(s.Now()) && arrival.ReceivedVisitorCount > model.FreeVisitorLimit
 	if err := tx.InsertRecord(ctx, visitor); err != nil {
 		return err
 	}
-	if openHouse.EndedAt == nil || visitor.Email == "" {
+	if !arrival.IsOpenHouseEnded || visitor.Email == "" {
 		return nil
 	}
-	_, err = s.reconcile(ctx, tx, openHouse, reconciliation{recipient: visitor.Email})
+	_, err := s.reconcileByID(ctx, tx, visitor.OpenHouseID, reconciliation{recipient: visitor.Email})
 	return err
 }
 

@@ -22,7 +22,7 @@ func (s *Service) PatchVisitor(ctx context.Context, agentID, visitorID uuid.UUID
 		}
 		affectedOpenHouseIDs := []uuid.UUID{visitor.OpenHouseID}
 		if patch.OpenHouseID != nil && *patch.OpenHouseID != visitor.OpenHouseID {
-			if _, err := tx.CountVisitorArrival(ctx, *patch.OpenHouseID); err != nil {
+			if err := tx.CountMovedVisitor(ctx, *patch.OpenHouseID); err != nil {
 				return translateParentError(err)
 			}
 			affectedOpenHouseIDs = append(affectedOpenHouseIDs, *patch.OpenHouseID)

@@ -57,15 +57,21 @@ func openPool(databaseURL string) (*sql.DB, error) {
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
-	return stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimesInUTC)), nil
+	return stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes)), nil
 }
 
-// scanTimesInUTC keeps responses independent of the host's time zone.
-func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	// Scanning in UTC keeps responses independent of the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	// uuid.UUID encodes itself as text, which pgx converts to the binary format only through a slow fallback.
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "uuid",
+		OID:   pgtype.UUIDOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}},
 	})
 	return nil
 }

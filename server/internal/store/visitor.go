@@ -5,22 +5,38 @@ import (
 	"errors"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"doorbook/server/internal/model"
 )
 
-// CountVisitorArrival increments the open house's ReceivedVisitorCount and returns the open house.
 // The count is not in the sync feed, so the row keeps its sync version.
-func (tx *Transaction) CountVisitorArrival(ctx context.Context, openHouseID uuid.UUID) (model.OpenHouse, error) {
-	var openHouse model.OpenHouse
-	err := tx.db.WithContext(ctx).
-		Raw("UPDATE open_houses SET received_visitor_count = received_visitor_count + 1 WHERE agent_id = ? AND id = ? RETURNING *", tx.Agent.ID, openHouseID).
-		Take(&openHouse).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+const countVisitorSQL = "UPDATE open_houses SET received_visitor_count = received_visitor_count + 1 WHERE agent_id = ? AND id = ?"
+
+// VisitorArrival is the state of an open house once it has counted a new visitor.
+type VisitorArrival struct {
+	ReceivedVisitorCount int
+	IsOpenHouseEnded     bool
+}
+
+// CountNewVisitor increments the open house's ReceivedVisitorCount. It returns model.ErrNotFound when
+// the open house is missing, and when visitorID is already stored or deleted.
+func (tx *Transaction) CountNewVisitor(ctx context.Context, openHouseID, visitorID uuid.UUID) (VisitorArrival, error) {
+	var arrival VisitorArrival
+	err := tx.db.WithContext(ctx).Raw(countVisitorSQL+`
+		AND NOT EXISTS (SELECT FROM visitors WHERE id = ?)
+		AND NOT EXISTS (SELECT FROM tombstones WHERE agent_id = ? AND id = ? AND collection = 'visitors')
+		RETURNING received_visitor_count, ended_at IS NOT NULL AS is_open_house_ended`,
+		tx.Agent.ID, openHouseID, visitorID, tx.Agent.ID, visitorID).Take(&arrival).Error
+	return arrival, wrapError("count new visitor", err)
+}
+
+// CountMovedVisitor increments the ReceivedVisitorCount of the open house that a visitor moves to.
+func (tx *Transaction) CountMovedVisitor(ctx context.Context, openHouseID uuid.UUID) error {
+	err := requireAffectedRow(tx.db.WithContext(ctx).Exec(countVisitorSQL, tx.Agent.ID, openHouseID))
+	if errors.Is(err, model.ErrNotFound) {
 		err = tx.explainMissingRecord(ctx, tx.Agent.ID, openHouseID, model.OpenHouses)
 	}
-	return openHouse, wrapError("count visitor arrival", err)
+	return wrapError("count moved visitor", err)
 }
 
 // UnlockVisitors unlocks every visitor of the agent.

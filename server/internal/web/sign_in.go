@@ -90,7 +90,7 @@ func (h *Handler) processSignIn(c *echo.Context, values url.Values) error {
 
 	submission := parseSignInForm(values, target)
 	if !h.acceptsSignIns(target) || len(submission.Errors) > 0 {
-		return h.refuseSignIn(c, target, values, submission)
+		return compressResponse(func(c *echo.Context) error { return h.refuseSignIn(c, target, values, submission) })(c)
 	}
 	submission.Input.CreatedAt = h.now()
 	_, err = h.service.PutVisitor(ctx, target.AgentID, submission.VisitorID, submission.Input)

@@ -18,7 +18,10 @@ import (
 
 const minCompressedBytes = 1024
 
-var linkTokenPattern = regexp.MustCompile(`^[a-z0-9_-]{1,100}$`)
+var (
+	linkTokenPattern = regexp.MustCompile(`^[a-z0-9_-]{1,100}$`)
+	compressResponse = middleware.GzipWithConfig(middleware.GzipConfig{MinLength: minCompressedBytes})
+)
 
 // readMethods include HEAD, with which link checkers and message previews probe a link.
 var readMethods = []string{http.MethodGet, http.MethodHead}
@@ -40,17 +43,15 @@ func RegisterRoutes(server *echo.Echo, operations *service.Service) {
 		signInLimiter: httpx.NewRateLimiter(maxSignInsPerMinute, operations.Now),
 	}
 	server.Pre(middleware.RemoveTrailingSlash()) // People type links from signs.
-	pages := server.Group("",
-		renderErrors,
-		httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout),
-		middleware.GzipWithConfig(middleware.GzipConfig{MinLength: minCompressedBytes}),
-	)
+	uncompressedPages := server.Group("", renderErrors, httpx.LimitRequest(httpx.MaxBodyBytes, httpx.RequestTimeout))
+	pages := uncompressedPages.Group("", compressResponse)
 
 	pages.Match(readMethods, "/", showHome)
 	pages.GET("/favicon.svg", sendFavicon)
 	pages.GET("/phone-formats/:country", sendPhoneFormats)
 	pages.Match(readMethods, "/v/:publicToken", h.showSignInForm)
-	pages.POST("/v/:publicToken", h.submitSignInForm)
+	// A sign-in answers with a redirect, which would still pay for resetting a compressor.
+	uncompressedPages.POST("/v/:publicToken", h.submitSignInForm)
 	pages.GET("/v/:publicToken/thanks", h.showThanks)
 	pages.GET("/v/:publicToken/contact.vcf", h.sendHostContactCard)
 	pages.Match(readMethods, "/a/:agentToken", h.resolveAgentCode)
