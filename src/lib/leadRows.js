@@ -37,10 +37,9 @@ export function memoizeByOpenHouse(openHouses, describe) {
 }
 
 /** Returns the `context` of buildLeadRows. Each argument is a Map by id; `questions` is from indexQuestions. */
-export function createLeadContext({ openHouses, listings, questionSets, questions, emailMessages }) {
+export function createLeadContext({ openHouses, listings, questionSets, questions }) {
   return {
     questions,
-    messageIndex: indexMessages(emailMessages),
     rowsByEntry: new WeakMap(),
     describeOpenHouse: memoizeByOpenHouse(openHouses, (openHouse) => ({
       ...getLocation(openHouse, listings),
@@ -49,9 +48,8 @@ export function createLeadContext({ openHouses, listings, questionSets, question
   };
 }
 
-function buildRow({ visitor, time, searchText }, visitCount, context) {
+function buildRow({ visitor, time, searchText }, visitCount, message, context) {
   const { street, timeZone, activeQuestions } = context.describeOpenHouse(visitor.openHouseId);
-  const message = findLatestMessage(visitor, context.messageIndex);
   return {
     id: visitor.id,
     openHouseId: visitor.openHouseId,
@@ -89,9 +87,11 @@ function recordVisit(visitsByContact, contact, openHouseId) {
 
 /**
  * Returns a row for each of the iterable `visitors`, newest first. A row holds only primitives, and is reused
- * while its visitor and `context` are the same. `visitCount` counts the person's open houses up to this one.
+ * while its visitor, its message in the Map `emailMessages` and `context` are the same. `visitCount` counts the
+ * person's open houses up to this one.
  */
-export function buildLeadRows(visitors, context) {
+export function buildLeadRows(visitors, emailMessages, context) {
+  const messageIndex = indexMessages(emailMessages);
   const entries = Array.from(visitors, getEntry);
   entries.sort((first, second) => first.time - second.time || (first.visitor.id < second.visitor.id ? -1 : 1));
   const visitsByContact = new Map();
@@ -102,11 +102,12 @@ export function buildLeadRows(visitors, context) {
     const phoneVisits = recordVisit(visitsByContact, phoneE164, openHouseId);
     const visitCount = emailVisits === phoneVisits ? 1 : new Set([...emailVisits, ...phoneVisits]).size;
 
-    let row = context.rowsByEntry.get(entry);
-    if (row?.visitCount !== visitCount) {
-      row = buildRow(entry, visitCount, context);
-      context.rowsByEntry.set(entry, row);
-    }
+    const message = findLatestMessage(entry.visitor, messageIndex);
+
+    const cached = context.rowsByEntry.get(entry);
+    if (cached?.row.visitCount === visitCount && cached.message === message) return cached.row;
+    const row = buildRow(entry, visitCount, message, context);
+    context.rowsByEntry.set(entry, { row, message });
     return row;
   });
   return rows.reverse();

@@ -17,16 +17,13 @@ const agentQuestion = buildQuestion({ semanticType: 'has_buyer_agent' });
 const openHouses = [buildOpenHouse(listing), buildOpenHouse(listing), buildOpenHouse(listing)];
 const [openHouse] = openHouses;
 
-const createContext = (records) =>
-  createLeadContext(
-    buildLeadRecords({
-      listings: [listing],
-      openHouses,
-      questionSets: [buildQuestionSet([agentQuestion])],
-      ...records,
-    }),
-  );
-const buildRows = (visitors, records) => buildLeadRows(visitors, createContext(records));
+const buildRecords = (lists) =>
+  buildLeadRecords({ listings: [listing], openHouses, questionSets: [buildQuestionSet([agentQuestion])], ...lists });
+
+function buildRows(visitors, lists) {
+  const records = buildRecords(lists);
+  return buildLeadRows(visitors, records.emailMessages, createLeadContext(records));
+}
 
 describe('buildLeadRows', () => {
   test('orders rows by instant, whatever the notation of the timestamp', () => {
@@ -37,13 +34,27 @@ describe('buildLeadRows', () => {
   });
 
   test('reuses the rows of unchanged visitors when a new one arrives', () => {
-    const context = createContext();
+    const context = createLeadContext(buildRecords());
     const visitor = buildVisitor(openHouse);
-    const [row] = buildLeadRows([visitor], context);
+    const [row] = buildLeadRows([visitor], new Map(), context);
 
-    const rows = buildLeadRows([visitor, buildVisitor(openHouse, { createdAt: getTimestamp(1) })], context);
+    const rows = buildLeadRows([visitor, buildVisitor(openHouse, { createdAt: getTimestamp(1) })], new Map(), context);
 
     expect(rows[1]).toBe(row);
+  });
+
+  test('rebuilds only the row whose email message has changed', () => {
+    const context = createLeadContext(buildRecords());
+    const other = buildVisitor(openHouse, { email: 'other@example.com' });
+    const recipient = buildVisitor(openHouse, { email: 'recipient@example.com', createdAt: getTimestamp(1) });
+    const message = { id: 'message', openHouseId: openHouse.id, visitorId: recipient.id, recipient: recipient.email };
+    const buildRowsAt = (status) => buildLeadRows([other, recipient], indexById([{ ...message, status }]), context);
+    const [, otherRow] = buildRowsAt('sent');
+
+    const rows = buildRowsAt('opened');
+
+    expect(rows[0].emailStatus).toBe('opened');
+    expect(rows[1]).toBe(otherRow);
   });
 
   test('counts the open houses that an email or phone has visited so far', () => {
