@@ -16,6 +16,8 @@ import (
 const (
 	publicationBufferSize = 4096
 	publishTimeout        = 2 * time.Second
+	// publishInterval collects a busy instance's signals into batches, which saves a Redis round trip per write.
+	publishInterval = 10 * time.Millisecond
 )
 
 // Broker carries change signals over one Redis channel. A signal may be lost; the stream's heartbeat
@@ -118,6 +120,7 @@ func (b *Broker) sendPublications(ctx context.Context) {
 			if err := b.publishBatch(ctx, agentIDs); err != nil && ctx.Err() == nil {
 				b.logger.Warn("publish changes failed", "agentCount", len(agentIDs), "error", err)
 			}
+			time.Sleep(publishInterval)
 		}
 	}
 }
