@@ -3,7 +3,6 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@?expo',
   '@react-navigation',
-  '@shopify/flash-list',
   'react-redux',
   'standard-navigation',
 ];
