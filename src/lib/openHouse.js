@@ -1,7 +1,7 @@
 import { groupBy } from './objects';
 import { formatDate, formatTimeRange, formatWeekday, getRelativeDayName, HOUR_MS } from './time';
 
-export const END_GRACE_PERIOD_MS = 2 * HOUR_MS;
+const END_GRACE_PERIOD_MS = 2 * HOUR_MS;
 
 /** Returns when the open house ends by itself, which is also the deadline for reopening it. */
 export function getAutomaticEndTime(openHouse) {

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { advanceTimers, fillContact, fillField, pressButton, renderKiosk } from '../../../test/kiosk';
 import { buildOpenHouse, buildQuestion, buildVisitor, getTimestamp, TEST_TIME } from '../../../test/records';
@@ -63,6 +65,19 @@ test('blocks the submit while a required question is unanswered', async () => {
 
   expect(screen.getByRole('alert', { name: /Please answer this question/ })).toBeOnTheScreen();
   expect(kiosk.listVisitorBodies()).toEqual([]);
+});
+
+test('measures the first error, to scroll to it, only after the keyboard has hidden', async () => {
+  await renderKiosk();
+  const measureLayout = View.prototype.measureLayout.mockClear();
+  let finishHiding;
+  KeyboardController.dismiss.mockReturnValueOnce(new Promise((resolve) => (finishHiding = resolve)));
+
+  await pressButton('Sign in');
+  expect(measureLayout).not.toHaveBeenCalled();
+  await act(async () => finishHiding());
+
+  expect(measureLayout).toHaveBeenCalledTimes(1);
 });
 
 test('shows the thank-you only after the write is durable', async () => {

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,10 +27,14 @@ export default function KioskLayout({ ref, isCovered, children }) {
   const content = useRef(null);
 
   useImperativeHandle(ref, () => ({
-    scrollToView: (view) =>
+    async scrollToView(view) {
+      // While the keyboard hides, KeyboardAwareScrollView sets the offset on every frame.
+      await KeyboardController.dismiss();
+      if (!content.current) return;
       view.measureLayout(content.current, (_, top) =>
         scroller.current?.scrollTo({ y: Math.max(0, top - insets.top - SPACING.xxl), animated: !isMotionReduced }),
-      ),
+      );
+    },
   }));
 
   const margin = isWide ? SPACING.xxxl : SPACING.xl;
@@ -52,8 +56,6 @@ export default function KioskLayout({ ref, isCovered, children }) {
         <KeyboardAwareScrollView
           ref={scroller}
           bottomOffset={KEYBOARD_CLEARANCE}
-          // A submit hides the keyboard, and restoring the offset then would undo the scroll to the first error.
-          disableScrollOnKeyboardHide
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           bounces={false}
