@@ -1,6 +1,7 @@
 import { suggestEmail } from './emailSuggestion';
 import { getConsentText, validateAnswers, validateContact } from './signInForm';
 import emailCases from '../../server/testdata/email-addresses.json';
+import emailSuggestionCases from '../../server/testdata/email-suggestions.json';
 import nameCases from '../../server/testdata/names.json';
 import { buildQuestion } from '../../test/records';
 
@@ -89,15 +90,6 @@ test('omits a missing brokerage from the consent wording', () => {
   expect(getConsentText({ name: 'Dana' })).toMatch(/^Dana may email me/);
 });
 
-test.each([
-  ['maya@gmial.com', 'maya@gmail.com'],
-  [' Maya@Gmail.con ', 'maya@gmail.com'],
-  ['maya@yaho.com', 'maya@yahoo.com'],
-  ['maya@hotmaill.com', 'maya@hotmail.com'],
-  ['maya@gmail.com', undefined],
-  ['maya@ymail.com', undefined],
-  ['maya@example.com', undefined],
-  ['maya', undefined],
-])('suggests for %s the address %s', (input, expected) => {
-  expect(suggestEmail(input)).toBe(expected);
+test.each(emailSuggestionCases)('suggests for $input the address $expected', ({ input, expected }) => {
+  expect(suggestEmail(input) ?? null).toBe(expected);
 });
