@@ -104,7 +104,7 @@ test('open houses of a new agent', async ({ createAgent, openApp }) => {
   await expect(page.getByRole('button', { name: 'Upgrade to Premium' })).toBeVisible();
   await captureScreen(page, 'open-house-refused', { sizes: ['small'] });
   await clickButton(page, 'Back');
-  await expect(page.getByText('4 live')).toBeVisible();
+  await expect(page.getByText('4 live', { exact: true })).toBeVisible();
   await captureScreen(page, 'open-houses-long-address', { sizes: ['small'] });
   await openCard(page, /, live$/);
   await captureSign(page, 'open-house-sign-long');

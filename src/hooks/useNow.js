@@ -10,8 +10,18 @@ export default function useNow() {
   const [now, setNow] = useState(clock.getTime);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.getTime()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
+    let timer;
+    // Ticks fall on multiples of the interval, so all components agree, and a status changes on the minute.
+    function scheduleTick(time) {
+      timer = setTimeout(handleTick, TICK_INTERVAL_MS - (time % TICK_INTERVAL_MS));
+    }
+    function handleTick() {
+      const time = clock.getTime();
+      setNow(time);
+      scheduleTick(time);
+    }
+    scheduleTick(clock.getTime());
+    return () => clearTimeout(timer);
   }, [clock]);
 
   return now;
