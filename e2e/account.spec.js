@@ -37,7 +37,7 @@ async function expectSpotlightOn(page, control) {
   await expect.poll(measureOffset).toBeLessThan(12);
 }
 
-test('sign-up needs a fair password, and starts the tour', async ({ openApp }) => {
+test('sign-up needs a fair password, and starts the tour @acceptance', async ({ openApp }) => {
   const page = await openApp();
   const submitButton = page.getByRole('button', { name: 'Create account' });
   await clickButton(page, 'Sign up with email');
@@ -137,7 +137,7 @@ test('a changed email and password log in on another device', async ({ createAge
   await expectTourStart(newDevice);
 });
 
-test('a Google account is deleted after the Google prompt, and the next login is an empty account', async ({
+test('a Google account is deleted after the Google prompt, and the next login is an empty account @acceptance', async ({
   openApp,
   stack,
 }) => {

@@ -20,7 +20,10 @@ async function chooseNewPin(page, pin) {
   await enterPin(page, pin);
 }
 
-test('thanks a visitor offline and uploads them once after reconnecting', async ({ createAgent, openApp }) => {
+test('thanks a visitor offline and uploads them once after reconnecting @acceptance', async ({
+  createAgent,
+  openApp,
+}) => {
   const { page, listVisitors } = await setUpKiosk({ createAgent, openApp });
   await page.context().setOffline(true);
   await expect(page.getByText('Offline – saving on device')).toBeVisible();
@@ -52,7 +55,7 @@ test('stores one visitor when the response to the upload is lost', async ({ crea
   expect(await listVisitors()).toHaveLength(1);
 });
 
-test('refuses invalid digits, and stores a German number in E.164', async ({ createAgent, openApp }) => {
+test('refuses invalid digits, and stores a German number in E.164 @acceptance', async ({ createAgent, openApp }) => {
   const { page, listVisitors } = await setUpKiosk({ createAgent, openApp });
   await fillContact(page, { email: '' });
   await page.getByRole('button', { name: /^Country/ }).click();
@@ -71,7 +74,10 @@ test('refuses invalid digits, and stores a German number in E.164', async ({ cre
   await expect.poll(listVisitors).toMatchObject([{ phoneE164: '+49301234567' }]);
 });
 
-test('blocks the submit and scrolls to an unanswered required question', async ({ createAgent, openApp }) => {
+test('blocks the submit and scrolls to an unanswered required question @acceptance', async ({
+  createAgent,
+  openApp,
+}) => {
   const questions = Array.from({ length: 20 }, (_, index) => ({
     type: 'yes_no',
     label: `Question ${index + 1}`,

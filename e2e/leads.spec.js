@@ -23,7 +23,7 @@ async function createFollowUpOpenHouse(client) {
   return client.createOpenHouse(await client.createListing(), { templateId: template.id });
 }
 
-test('sends a follow-up to each consenting visitor and shows the one that is opened', async ({
+test('sends a follow-up to each consenting visitor and shows the one that is opened @acceptance', async ({
   createAgent,
   openApp,
   waitForEmail,
@@ -52,7 +52,7 @@ test('sends a follow-up to each consenting visitor and shows the one that is ope
   ]);
 });
 
-test('exports all leads with the standard header and a row for each visitor', async ({ demo, openApp }) => {
+test('exports all leads with the standard header and a row for each visitor @acceptance', async ({ demo, openApp }) => {
   const page = await openLeads(openApp, demo.client);
   const visitors = [...demo.pastVisitors, ...demo.liveVisitors];
 

@@ -29,7 +29,7 @@ async function disconnectServer(page, stack) {
   return () => page.context().unrouteAll();
 }
 
-test('a photo that is dragged to the top and starred becomes the first photo and the cover', async ({
+test('a photo that is dragged to the top and starred becomes the first photo and the cover @acceptance', async ({
   createAgent,
   openApp,
 }) => {
@@ -58,7 +58,10 @@ test('a photo that is dragged to the top and starred becomes the first photo and
     ]);
 });
 
-test('a listing that is marked sold shows Sold and passes the Sold filter', async ({ createAgent, openApp }) => {
+test('a listing that is marked sold shows Sold and passes the Sold filter @acceptance', async ({
+  createAgent,
+  openApp,
+}) => {
   const client = await createAgent();
   await client.createListing();
   await client.createListing({ address: '9 Waverly Row' });

@@ -138,7 +138,10 @@ test('an open house can be ended, reopened, duplicated and deleted', async ({ cr
   await expect.poll(() => fetchOpenHouses(client)).toMatchObject([{ status: 'scheduled', notice: 'Cameras on site' }]);
 });
 
-test('a fourth free open house in a month shows the paywall and keeps the editor', async ({ createAgent, openApp }) => {
+test('a fourth free open house in a month shows the paywall and keeps the editor @acceptance', async ({
+  createAgent,
+  openApp,
+}) => {
   const client = await createAgent();
   const listing = await client.createListing();
   for (const day of ['02', '09', '16']) {

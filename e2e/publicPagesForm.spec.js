@@ -129,7 +129,7 @@ test('gives the next person a blank form', async ({ page }) => {
   await expect(page.getByRole('checkbox')).not.toBeChecked();
 });
 
-test('says that the open house has ended, on submit and on reload', async ({ page, signInForm }) => {
+test('says that the open house has ended, on submit and on reload @acceptance', async ({ page, signInForm }) => {
   const heading = page.getByRole('heading', { name: 'This open house has ended' });
   await fillSignInForm(page);
   await signInForm.client.endOpenHouse(signInForm.openHouse);

@@ -8,7 +8,10 @@ async function openSubscription(page) {
   await page.getByRole('button', { name: /^Subscription/ }).click();
 }
 
-test('a monthly subscriber upgrades to annual, and sees the plan and its receipt', async ({ createAgent, openApp }) => {
+test('a monthly subscriber upgrades to annual, and sees the plan and its receipt @acceptance', async ({
+  createAgent,
+  openApp,
+}) => {
   const client = await createAgent();
   const page = await openApp(client);
   await openSubscription(page);
