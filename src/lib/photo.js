@@ -1,4 +1,4 @@
-export const MAX_PHOTO_EDGE = 2048;
+const MAX_PHOTO_EDGE = 2048;
 export const JPEG_QUALITY = 0.82;
 
 const MAX_CROP_RATIO = 1.3;

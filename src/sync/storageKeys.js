@@ -1,5 +1,5 @@
 /** The version of everything that the app stores on the device. A change needs a tested migration. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const ROOT_PREFIX = `doorbook/v${STORAGE_FORMAT_VERSION}/`;
 

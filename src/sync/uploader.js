@@ -2,7 +2,7 @@ import { createTombstone } from './collections';
 import { getMutationType, isPhotoUpload } from './mutationTypes';
 import { createUnreachableError } from '../api/ApiError';
 
-export const MAX_PHOTO_RETRY_COUNT = 3;
+const MAX_PHOTO_RETRY_COUNT = 3;
 
 const OPEN_HOUSE_REFERENCES = [
   { field: 'questionSetId', collection: 'questionSets' },
@@ -12,7 +12,7 @@ const OPEN_HOUSE_REFERENCES = [
 const collectRecordIds = (mutations) => new Set(mutations.map(({ recordId }) => recordId));
 
 /** Returns the first pending mutation that matches `predicate` and waits for no other mutation. */
-export function findReadyMutation(mutations, replica, predicate) {
+function findReadyMutation(mutations, replica, predicate) {
   const puts = mutations.filter((mutation) => getMutationType(mutation).kind === 'put');
   const putIds = collectRecordIds(puts);
   const pendingPutIds = collectRecordIds(puts.filter(({ state }) => state === 'pending'));
