@@ -1,7 +1,7 @@
 // These rules mirror server/internal/validation/text.go; both pass server/testdata.
 const LINE_BREAKS = /\r\n|[\r\u2028\u2029]/g;
-// eslint-disable-next-line no-control-regex
 const DROPPED_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
   /[\u0000-\u0009\u000b-\u001f\u007f-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const EMAIL_PATTERN =
   /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+(\.[a-z0-9!#$%&'*+/=?^_`{|}~-]+)*@([a-z0-9]([a-z0-9-]*[a-z0-9])?\.)+[a-z][a-z0-9-]*[a-z0-9]$/;
