@@ -1,7 +1,7 @@
 import englishNames from 'countries-list/minimal/countries.en.min.json';
 import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/max';
-import metadata from 'libphonenumber-js/max/metadata';
+import metadata from 'libphonenumber-js/metadata.max.json';
 
 import { cleanLine, foldText } from './text';
 
