@@ -8,9 +8,11 @@ export default function useReconnect() {
   const { services, sync } = useRuntime();
 
   useEffect(() => {
-    const unsubscribe = services.network.subscribe((isConnected) =>
-      isConnected ? sync.getEngine()?.reconnect() : sync.getEngine()?.setOnline(false),
-    );
+    const unsubscribe = services.network.subscribe((isConnected) => {
+      if (!isConnected) sync.getEngine()?.setOnline(false);
+      // Also after a disconnect: a response in flight reports online again, and only a failing request corrects that.
+      sync.getEngine()?.reconnect();
+    });
     const subscription = AppState.addEventListener(
       'change',
       (state) => state === 'active' && sync.getEngine()?.reconnect(),
